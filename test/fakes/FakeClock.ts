@@ -9,6 +9,9 @@ interface Timer {
 /** Virtual time. Timers follow `elapsedMs`, which, unlike `now()`, the user cannot set. */
 export class FakeClock implements Clock {
   elapsedMs = 0;
+  /** Called after each timer, once the promises that it resolved have settled. */
+  onSettled = (): void => {};
+  private readonly offsetsByQuarterHour = new Map<number, number>();
   private origin: number;
   private timers: Timer[] = [];
   private formatter: Intl.DateTimeFormat | null = null;
@@ -31,8 +34,6 @@ export class FakeClock implements Clock {
     this.formatter = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
     this.offsetsByQuarterHour.clear();
   }
-
-  private readonly offsetsByQuarterHour = new Map<number, number>();
 
   getUtcOffsetMs(timestamp: number): number {
     if (!this.formatter) return 0;
@@ -86,6 +87,7 @@ export class FakeClock implements Clock {
     this.elapsedMs = Math.max(this.elapsedMs, timer.dueAt);
     timer.callback();
     await flushPromises();
+    this.onSettled();
     return true;
   }
 }

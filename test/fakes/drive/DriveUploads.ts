@@ -49,6 +49,12 @@ export class DriveUploads {
     this.sessions.clear();
   }
 
+  isComplete(sessionUri: string): boolean {
+    return Boolean(
+      this.sessions.get(new URL(sessionUri).searchParams.get('upload_id') ?? '')?.finalResponse,
+    );
+  }
+
   receiveMultipart(items: DriveItems, request: FakeRequest): FakeResponse {
     const { body, headers, url } = request;
     const [prefix, boundary, json = '', mimeType] =
