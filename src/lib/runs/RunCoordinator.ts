@@ -12,7 +12,7 @@ import { MINUTE_MS } from '@/lib/units';
 
 import { AttentionNotification } from './AttentionNotification';
 import { Execution } from './Execution';
-import { createLiveStore } from './liveState';
+import { createLiveStore, publishDevice } from './liveState';
 import type { ExecutionContext } from './PassRunner';
 import { ProgressNotification } from './ProgressNotification';
 import { RunRecorder } from './RunRecorder';
@@ -131,7 +131,7 @@ export class RunCoordinator {
   }
 
   private reconcile(device: DeviceState, isBackgroundTask = false): void {
-    this.live.setState({ device });
+    publishDevice(this.live, device);
     this.schedule.syncState();
     this.updateRun(device);
     this.schedule.handleOccurrence(device);

@@ -16,15 +16,17 @@ export class SourceManager {
   async addSource(): Promise<AddSourceResult> {
     const { sources } = this.storage;
     // Read before the picker opens, because returning from it refreshes availability.
-    const previousSources = sources.getAll();
+    const unavailableIds = sources
+      .getAll()
+      .filter((source) => !source.isAvailable)
+      .map((source) => source.id);
     const picked = await this.services.fileSystem.pickDirectory();
     if (!picked) return 'nothingPicked';
 
-    const existing = previousSources.find((source) => source.treeUri === picked.treeUri);
-    if (existing?.isAvailable) return 'alreadyAdded';
+    const existing = sources.getAll().find((source) => source.treeUri === picked.treeUri);
     if (existing) {
       sources.setAvailable(existing.id, true);
-      return 'repaired';
+      return unavailableIds.includes(existing.id) ? 'repaired' : 'alreadyAdded';
     }
 
     const source: BackupSource = {

@@ -1,7 +1,13 @@
 import { type DeviceState, getWaitReason, withoutOverrides } from '@/lib/schedule/conditions';
 import { getOverdueDurationMs } from '@/lib/schedule/scheduleRules';
 import type { Account, BackupSource, Settings } from '@/lib/storage/configSchemas';
-import type { FinishedRun, Runs, ScheduleState, WaitReason } from '@/lib/storage/runSchemas';
+import type {
+  ActiveRun,
+  FinishedRun,
+  Runs,
+  ScheduleState,
+  WaitReason,
+} from '@/lib/storage/runSchemas';
 import {
   type Description,
   describeOverdue,
@@ -84,7 +90,8 @@ export function getHomeStatus(state: HomeState, time: TimeFormatter): Status {
   }
   if (account.state === 'signInRequired')
     return { kind: 'signInRequired', ...SIGN_IN_DESCRIPTION, action: 'signIn' };
-  if (activeRun && state.isExecuting && (!waitReason || activeRun.isCancelRequested)) {
+  const pauseStatus = activeRun && getPauseStatus(activeRun, state.isExecuting);
+  if (activeRun && !pauseStatus) {
     return { kind: 'running', headline: 'Backing up', detail: '', action: 'viewProgress' };
   }
   if (enabledSources.length === 0) {
@@ -103,18 +110,23 @@ export function getHomeStatus(state: HomeState, time: TimeFormatter): Status {
       ...getOverdueCause(waitReason, lastRun),
     };
   if (waitReason) return getWaitStatus(waitReason);
-  if (activeRun) return CONTINUING_STATUS;
-  return getIdleStatus(enabledSources, lastRun, time);
+  return pauseStatus ?? getIdleStatus(enabledSources, lastRun, time);
 }
 
-export const CONTINUING_STATUS: Status = {
-  kind: 'continuing',
-  headline: 'Continuing soon',
-  detail: 'Android paused the backup. It carries on by itself.',
-  action: null,
-};
+/** Why `run` is not working, or null while it is working or stopping. */
+export function getPauseStatus(run: ActiveRun, isExecuting: boolean): Status | null {
+  if (run.isCancelRequested) return null;
+  if (run.waitReason) return getWaitStatus(run.waitReason);
+  if (isExecuting) return null;
+  return {
+    kind: 'continuing',
+    headline: 'Continuing soon',
+    detail: 'Android paused the backup. It carries on by itself.',
+    action: null,
+  };
+}
 
-export function getWaitStatus(waitReason: WaitReason): Status {
+function getWaitStatus(waitReason: WaitReason): Status {
   return {
     kind: waitReason,
     ...WAIT_DESCRIPTIONS[waitReason],
@@ -126,6 +138,8 @@ export function getEndStatus(run: FinishedRun): Status {
   const description = describeRunEnd(run);
   if (run.endReason === 'driveFull')
     return { kind: 'driveFull', ...description, action: 'manageStorage' };
+  if (run.endReason === 'signInRequired')
+    return { kind: 'signInRequired', ...description, action: 'signIn' };
   const kind = run.endReason === 'waitTimeout' ? 'paused' : run.status;
   return { kind, ...description, action: 'seeDetails' };
 }

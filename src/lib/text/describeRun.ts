@@ -1,7 +1,7 @@
 import type { FailureReason, FinishedRun, WaitReason } from '@/lib/storage/runSchemas';
 import { DAY_MS } from '@/lib/units';
 
-import { formatBytes, formatCount } from './format';
+import { formatBytes, formatCount, formatNumber } from './format';
 
 export interface Description {
   headline: string;
@@ -46,6 +46,17 @@ export const SIGN_IN_DESCRIPTION: Description = {
   headline: 'Sign in again',
   detail: 'Foldkeep no longer has access to your Drive. Backups are on hold.',
 };
+
+export const UNAVAILABLE_LABEL = 'Folder unavailable – re-add';
+
+export function describeCounts({ filesUploaded, filesSkipped, filesFailed }: FinishedRun): string {
+  const counts = [
+    `${formatNumber(filesUploaded)} uploaded`,
+    `${formatNumber(filesSkipped)} skipped`,
+  ];
+  if (filesFailed > 0) counts.push(`${formatNumber(filesFailed)} failed`);
+  return counts.join(' · ');
+}
 
 export function describeUnavailable(sourceCount: number): Description {
   return sourceCount === 1
