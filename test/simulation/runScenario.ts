@@ -93,7 +93,7 @@ function observeWorld({ phone, data, runs }: World, endReasons: string[]): void 
 
 /** Invariant 7. The user's last actions are to sign in and to turn a schedule on, if needed. */
 async function checkRecovery({ phone, data, runs }: World, report: ReportViolation): Promise<void> {
-  phone.drive.faults = [];
+  phone.drive.clearFaults();
   phone.drive.uploads.corruptUploadCount = 0;
   phone.notifications.isServiceRefused = false;
   phone.network.bytesPerSecond = 4_000_000;

@@ -47,9 +47,9 @@ export class FakeDrive {
   readonly oauth: FakeOAuth;
   readonly uploads: DriveUploads;
   requests: RequestRecord[] = [];
-  faults: Fault[] = [];
   maxWritesPerSecond = Infinity;
   hasEmptyFirstPage = false;
+  private faults: Fault[] = [];
   private readonly itemsByEmail = new Map<string, DriveItems>();
   private recentWriteTimes: number[] = [];
 
@@ -69,6 +69,10 @@ export class FakeDrive {
 
   addFault(fault: Fault): void {
     this.faults.push({ ...fault });
+  }
+
+  clearFaults(): void {
+    this.faults = [];
   }
 
   getRequests(...kinds: RequestKind[]): RequestRecord[] {

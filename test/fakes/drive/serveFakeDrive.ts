@@ -12,14 +12,17 @@ export interface LinkModel {
   bytesPerSecond: number;
 }
 
-/** Serves `drive` on a free loopback port. */
+export const UNLIMITED_LINK: LinkModel = { latencyMs: 0, bytesPerSecond: Infinity };
+
+/** Serves `drive` on a free loopback port. `link` is read for each request. */
 export async function serveFakeDrive(
   drive: FakeDrive,
-  { latencyMs, bytesPerSecond }: LinkModel = { latencyMs: 0, bytesPerSecond: Infinity },
+  link = UNLIMITED_LINK,
 ): Promise<{ origin: string; close: () => void }> {
   let linkFreeAt = 0;
 
   const server = createServer(async (request, response) => {
+    const { latencyMs, bytesPerSecond } = link;
     const pieces: Buffer[] = [];
     let receivedAt = performance.now();
     try {

@@ -55,7 +55,7 @@ describe.each([
   test('can be followed at once by a new run', async () => {
     const phone = await cancelInPhase();
     Object.assign(phone.fileSystem, { onList: () => {}, onRead: () => {} });
-    phone.drive.faults = [];
+    phone.drive.clearFaults();
     phone.network.connect('wifi');
 
     await runBackup(phone);
