@@ -17,7 +17,8 @@ const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join(
 const aliases = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also waits for React Native to be transpiled.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'node',
@@ -28,6 +29,7 @@ module.exports = {
     {
       displayName: 'android',
       preset: 'jest-expo/android',
+      resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{ts,tsx}'],
       moduleNameMapper: { ...aliases, ...androidPreset.moduleNameMapper },
       transformIgnorePatterns,
