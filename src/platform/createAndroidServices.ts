@@ -5,9 +5,8 @@ import { GoogleAuthorizer } from '@/lib/auth/GoogleAuthorizer';
 import { GOOGLE_DRIVE_ORIGIN } from '@/lib/drive/GoogleDriveClient';
 import type { HttpFetch } from '@/lib/services/HttpFetch';
 import type { Services } from '@/lib/services/Services';
-import { systemClock as clock } from '@/lib/time/systemClock';
-
 import { appVisibility } from './appVisibility';
+import { clock } from './clock';
 import { createForegroundService } from './createForegroundService';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { fileSystem } from './fileSystem';

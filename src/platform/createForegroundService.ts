@@ -13,10 +13,10 @@ import { subscribeToNotificationEvents } from './subscribeToNotificationEvents';
 /** `NotificationEvent.TYPE_FG_TIMEOUT`, which the library's typings lack. */
 const SERVICE_TIMEOUT_EVENT_TYPE: number = 9;
 const START_TIMEOUT_MS = 10 * SECOND_MS;
-/** The library stops the service some time after its task resolves, and loses a start until then. */
+/** The service ends some time after `stop`, and the library loses a start until then. */
 const RESTART_DELAY_MS = SECOND_MS;
 
-/** The service runs until its task resolves. `stopForegroundService` can crash and is not used. */
+/** JavaScript timers run for as long as the service's task is pending. */
 export function createForegroundService(clock: Clock): ForegroundService {
   let handleTaskStart: (() => void) | null = null;
   let resolveTask: (() => void) | null = null;
@@ -57,7 +57,15 @@ export function createForegroundService(clock: Clock): ForegroundService {
       if (resolveTask) await display(content);
     },
 
-    stop: async () => endTask(),
+    async stop() {
+      // Stopping a service that is not running can crash. Resolving the task is not enough: the
+      // library reports that to the service only in the first runtime of the process.
+      try {
+        if (resolveTask) await notifee.stopForegroundService();
+      } finally {
+        endTask();
+      }
+    },
 
     subscribeToTimeout(listener) {
       subscribeToNotificationEvents(({ type }) => {

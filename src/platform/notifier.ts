@@ -27,8 +27,11 @@ export const notifier: Notifier = {
 
   subscribe(listener) {
     subscribeToNotificationEvents(async ({ type, detail }) => {
-      if (type === EventType.PRESS)
+      if (type === EventType.PRESS) {
+        // The library keeps every tap until this call, and a later `getLaunchTarget` would repeat it.
+        await notifee.getInitialNotification();
         await listener({ type: 'open', target: getTarget(detail.notification) });
+      }
       if (type === EventType.ACTION_PRESS && detail.pressAction?.id === CANCEL_ACTION_ID)
         await listener({ type: 'cancel' });
     });

@@ -7,6 +7,7 @@ import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { AuthorizationStatus } from 'react-native-notify-kit';
 
 import { appVisibility } from '@/platform/appVisibility';
+import { clock } from '@/platform/clock';
 import { openStore } from '@/platform/openStore';
 import { permissions } from '@/platform/permissions';
 import { powerMonitor } from '@/platform/powerMonitor';
@@ -41,7 +42,9 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-notify-kit', () =>
   jest.requireActual('../support/mockNotifyKit').createNotifyKitMock(),
 );
-jest.mock('../../modules/backup-native', () => ({ BackupNative: {} }));
+jest.mock('../../modules/backup-native', () => ({
+  BackupNative: { getUtcOffsetMs: () => 20_700_000 },
+}));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -72,6 +75,10 @@ test('the background task resolves only after its work', async () => {
   events.push(await defineTask.mock.lastCall[1]());
 
   expect(events).toEqual(['work', BackgroundTaskResult.Success]);
+});
+
+test("the UTC offset comes from Android and not from the runtime's cached zone", () => {
+  expect(clock.getUtcOffsetMs(0)).toBe(20_700_000);
 });
 
 test('MMKV instances keep their keys apart', () => {

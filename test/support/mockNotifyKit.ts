@@ -23,11 +23,10 @@ export function createNotifyKitMock() {
     foregroundHandler: null,
   };
 
-  async function runService(notification) {
+  function runService(notification) {
     native.isServiceRunning = true;
-    await native.serviceRunner(notification);
-    native.isServiceRunning = false;
-    native.displayed.delete(notification.id);
+    // After the first runtime of a process, the end of the task does not stop the service.
+    native.serviceRunner(notification);
   }
 
   const api = {
@@ -52,7 +51,16 @@ export function createNotifyKitMock() {
     cancelDisplayedNotification: async (id) => void native.displayed.delete(id),
     createChannels: async (channels) => channels.forEach(({ id }) => native.channelIds.add(id)),
     getNotificationSettings: async () => ({ authorizationStatus: native.authorizationStatus }),
-    getInitialNotification: async () => native.initialNotification,
+    async getInitialNotification() {
+      const { initialNotification } = native;
+      native.initialNotification = null;
+      return initialNotification;
+    },
+    async stopForegroundService() {
+      if (!native.isServiceRunning) throw new Error('Stopping a service that is not running');
+      native.isServiceRunning = false;
+      native.displayed.delete('service');
+    },
     registerForegroundService: (runner) => (native.serviceRunner = runner),
     onBackgroundEvent: (handler) => (native.backgroundHandler = handler),
     onForegroundEvent: (handler) => (native.foregroundHandler = handler),
