@@ -16,6 +16,9 @@ import type { RootStackParams } from '@/hooks/useAppNavigation';
 import { useSubfolderTree } from '@/hooks/useSubfolderTree';
 import type { BackupSource } from '@/lib/storage/configSchemas';
 
+/** Below a longer list, "Remove folder" would be out of reach, so it moves above. */
+const MAX_ROWS_ABOVE_REMOVE = 20;
+
 export function FolderDetailScreen({
   navigation,
   route,
@@ -39,6 +42,9 @@ function FolderContent({ source }: { source: BackupSource }): ReactNode {
   const save = useSave();
   const rows = source.isAvailable ? tree.rows : [];
 
+  const isListLong = rows.filter((row) => row.depth === 0).length > MAX_ROWS_ABOVE_REMOVE;
+  const removeSection = <RemoveFolderSection source={source} />;
+
   const columnLabel = rows[0]?.type === 'subfolder' && (
     <AppText variant="supporting" color="onSurfaceVariant" style={styles.columnLabel}>
       Exclude
@@ -55,6 +61,7 @@ function FolderContent({ source }: { source: BackupSource }): ReactNode {
       ListHeaderComponent={
         <>
           <FolderOverview source={source} />
+          {isListLong && removeSection}
           {source.isAvailable && <SectionHeader title="Subfolders" action={columnLabel} />}
         </>
       }
@@ -69,7 +76,7 @@ function FolderContent({ source }: { source: BackupSource }): ReactNode {
           />
         </SectionItem>
       )}
-      ListFooterComponent={<RemoveFolderSection source={source} />}
+      ListFooterComponent={isListLong ? null : removeSection}
     />
   );
 }

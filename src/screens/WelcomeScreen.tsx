@@ -83,7 +83,7 @@ export function WelcomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: 28, paddingHorizontal: 8, paddingTop: 32 },
+  content: { gap: 28, paddingHorizontal: 8, paddingTop: '18%' },
   feature: { flexDirection: 'row', gap: 20 },
   featureText: { flex: 1 },
   footer: { gap: 12, paddingBottom: 8 },

@@ -279,7 +279,7 @@ test('the system back button closes a dialog and stays on the screen', async () 
   const phone = await renderScene('ready');
   await pressButtons(phone, 'Settings', /Sign out/);
 
-  await fireEvent(getHeading('Sign out?'), 'requestClose');
+  await fireEvent(screen.container.queryAll(({ type }) => type === 'Modal')[0], 'requestClose');
 
   expect(screen.queryByText('Sign out?')).toBeNull();
   expect(getHeading('Schedule & settings')).toBeOnTheScreen();

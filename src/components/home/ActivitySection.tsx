@@ -19,6 +19,10 @@ export function ActivitySection(): ReactNode {
   const isPending = useStore(storage.schedule.state, (schedule) => schedule.pending !== null);
   const lastRun = useStore(storage.runs.state, (runs) => runs.lastRun);
   const isRunActive = useStore(storage.runs.state, (runs) => runs.activeRun !== null);
+  const needsSignIn = useStore(
+    storage.account.state,
+    (account) => account.state === 'signInRequired',
+  );
   const nextRunText = useNextRunText();
   const canOpenSummary = lastRun !== null && !isRunActive;
 
@@ -27,7 +31,11 @@ export function ActivitySection(): ReactNode {
       <Row
         icon="schedule"
         title="Next backup"
-        subtitle={describeNextRun(settings, isPending ? 'As soon as possible' : nextRunText)}
+        subtitle={
+          needsSignIn
+            ? 'After you sign in'
+            : describeNextRun(settings, isPending ? 'As soon as possible' : nextRunText)
+        }
         hasChevron
         onPress={() => navigation.navigate('Settings')}
       />

@@ -11,7 +11,8 @@ import { Badge, type BadgeProps } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 
-const BADGES: Record<BackupSource['lastRunStatus'] | 'disabled', BadgeProps> = {
+const BADGES: Record<BackupSource['lastRunStatus'] | 'active' | 'disabled', BadgeProps> = {
+  active: { label: 'In progress', icon: 'sync', tone: 'primary' },
   ok: { label: 'Backed up', icon: 'check', tone: 'success' },
   partial: { label: 'Incomplete', icon: 'priority-high', tone: 'warning' },
   failed: { label: 'Failed', icon: 'close', tone: 'error' },
@@ -26,6 +27,8 @@ export function SourceRow({ source }: { source: BackupSource }): ReactNode {
     storage.runs.state,
     (runs) => runs.activeRun?.countsBySourceId[source.id]?.filesTotal,
   );
+  const isInRun = activeFileCount !== undefined;
+  const runStatus = isInRun ? 'active' : source.lastRunStatus;
   const fileCount = activeFileCount ?? source.lastCounts?.filesTotal;
   const openDetail = (): void => navigation.navigate('FolderDetail', { sourceId: source.id });
 
@@ -46,7 +49,7 @@ export function SourceRow({ source }: { source: BackupSource }): ReactNode {
       title={source.displayName}
       subtitle={fileCount === undefined ? 'Not scanned yet' : formatCount(fileCount, 'file')}
       leading={<IconTile name="folder" tone={source.enabled ? 'primary' : 'neutral'} />}
-      value={<Badge {...BADGES[source.enabled ? source.lastRunStatus : 'disabled']} />}
+      value={<Badge {...BADGES[source.enabled ? runStatus : 'disabled']} />}
       onPress={openDetail}
     />
   );

@@ -26,7 +26,7 @@ export function StatusCard(): ReactNode {
   const navigation = useAppNavigation();
   const { status, isRunActive, canBackUp } = useHomeStatus();
   const backUpNow = useBackUpNow();
-  const action = useStatusAction(status.action);
+  const action = useStatusAction(status.action ?? (isRunActive ? 'viewProgress' : null));
   const { tone } = STATUS_APPEARANCE[status.kind];
   // Details only explain a result, so backing up again comes first.
   const isActionPrimary = action !== null && (status.action !== 'seeDetails' || !canBackUp);
@@ -65,9 +65,11 @@ function StatusSummary({ status }: { status: Status }): ReactNode {
     <View style={[styles.summary, isNarrow && styles.stacked]}>
       <IconTile name={icon} tone={tone} variant="card" />
       <View style={isNarrow ? styles.stackedText : styles.text}>
-        <AppText role="heading" aria-live="polite" variant="title" weight="medium" color={color}>
-          {status.headline}
-        </AppText>
+        <View aria-live="polite">
+          <AppText role="heading" variant="title" weight="medium" color={color}>
+            {status.headline}
+          </AppText>
+        </View>
         {status.detail !== '' && (
           <AppText variant="supporting" color={color}>
             {status.detail}

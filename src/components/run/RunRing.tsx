@@ -25,7 +25,7 @@ export function RunRing(props: RunRingProps): ReactNode {
 
   return (
     <ProgressRing percent={percent} tone={props.tone}>
-      <AppText variant="display" weight="medium" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="display" weight="bold" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {value}
       </AppText>
       <AppText

@@ -82,7 +82,7 @@ export function RunSummary({ run }: { run: FinishedRun }): ReactNode {
               headline={status.headline}
               lines={[facts.join(' · '), status.detail]}
             />
-            <CountTiles counts={run} />
+            {run.filesTotal > 0 && <CountTiles counts={run} />}
             {problems.length > 0 && <SectionHeader title="Not backed up" />}
           </>
         }

@@ -6,7 +6,7 @@ import { useApplication } from '@/hooks/useApplication';
 import { useKeepScreenOn } from '@/hooks/useKeepScreenOn';
 import type { CurrentFile, Progress } from '@/lib/backup/ProgressTracker';
 import { describeBytes, getFileProgress, getPercent } from '@/lib/text/describeProgress';
-import { formatBytes, formatDuration, formatNumber } from '@/lib/text/format';
+import { formatDuration, formatNumber, formatSpeed } from '@/lib/text/format';
 import { SECOND_MS } from '@/lib/units';
 
 import { getFileIcon } from '../getFileIcon';
@@ -78,7 +78,7 @@ function getStats(progress: Progress | null): Stat[] {
       label: 'Files',
       value: files ? `${formatNumber(files.done)} / ${formatNumber(files.total)}` : UNKNOWN_VALUE,
     },
-    { label: 'Speed', value: speed ? `${formatBytes(speed)}/s` : UNKNOWN_VALUE },
+    { label: 'Speed', value: speed ? formatSpeed(speed) : UNKNOWN_VALUE },
     { label: 'Left', value: remainingMs > 0 ? formatDuration(remainingMs) : UNKNOWN_VALUE },
   ];
 }

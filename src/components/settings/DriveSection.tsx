@@ -17,6 +17,7 @@ export function DriveSection(): ReactNode {
   const colors = useColors();
   const { email, rootFolderName } = useStore(storage.account.state);
   const [isEditingName, setIsEditingName] = useState(false);
+  const [isRevoking, setIsRevoking] = useState(false);
   const save = useSave();
 
   const signOut = useAction('Couldn’t sign out', async () => {
@@ -37,7 +38,10 @@ export function DriveSection(): ReactNode {
       confirmLabel: 'Disconnect',
       isDestructive: true,
     });
-    if (!isConfirmed || (await accounts.disconnect()) === 'disconnected') return;
+    if (!isConfirmed) return;
+    setIsRevoking(true);
+    const result = await accounts.disconnect().finally(() => setIsRevoking(false));
+    if (result === 'disconnected') return;
 
     const shouldClear = await requestConfirmation({
       title: 'Couldn’t reach Google',
@@ -76,7 +80,7 @@ export function DriveSection(): ReactNode {
           icon="link-off"
           title="Disconnect"
           isDestructive
-          value={disconnect.isPending && <ActivityIndicator color={colors.error} />}
+          trailing={isRevoking && <ActivityIndicator color={colors.error} />}
           onPress={disconnect.run}
         />
       </Section>

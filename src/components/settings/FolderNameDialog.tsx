@@ -53,13 +53,11 @@ export function FolderNameDialog({
           cursorColor={colors[accentColor]}
           style={[styles.input, { color: colors.onSurface, borderColor: colors[accentColor] }]}
         />
-        <AppText
-          aria-live="polite"
-          variant="supporting"
-          color={errorText ? 'error' : 'onSurfaceVariant'}
-        >
-          {errorText ?? 'The folder in Drive is renamed at the next backup.'}
-        </AppText>
+        <View aria-live="polite">
+          <AppText variant="supporting" color={errorText ? 'error' : 'onSurfaceVariant'}>
+            {errorText ?? 'The folder in Drive is renamed at the next backup.'}
+          </AppText>
+        </View>
       </View>
     </Dialog>
   );
