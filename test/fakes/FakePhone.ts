@@ -103,13 +103,13 @@ export class FakePhone {
     this.startProcess();
     const { process } = this;
     if (!process) return;
-    const task = { startedAt: this.clock.elapsedMs };
-    process.pendingTasks.add(task);
+    if (process.pendingTaskCount === 0) process.firstTaskStartedAt = this.clock.elapsedMs;
+    process.pendingTaskCount++;
     process.resume();
     await process.backgroundTask?.();
-    process.pendingTasks.delete(task);
+    process.pendingTaskCount--;
     this.clock.setTimer(RUNTIME_GRACE_MS, () => {
-      if (process.isAlive && !process.hasActivity && process.pendingTasks.size === 0)
+      if (process.isAlive && !process.hasActivity && process.pendingTaskCount === 0)
         this.killProcess();
     });
   }
@@ -124,9 +124,9 @@ export class FakePhone {
   }
 
   private areTimersRunning(process: FakeProcess): boolean {
-    const hasWorker = [...process.pendingTasks].some(
-      ({ startedAt }) => this.clock.elapsedMs - startedAt < WORKER_LIMIT_MS,
-    );
+    const hasWorker =
+      process.pendingTaskCount > 0 &&
+      this.clock.elapsedMs - process.firstTaskStartedAt < WORKER_LIMIT_MS;
     return this.isAppOpen || this.notifications.isServiceRunning || hasWorker;
   }
 

@@ -17,8 +17,9 @@ export class FakeProcess {
   };
   backgroundTask: (() => Promise<void>) | null = null;
   notificationListener: ((event: NotificationEvent) => Promise<void>) | null = null;
-  /** `elapsedMs` at the start of each background task that has not resolved. */
-  readonly pendingTasks = new Set<{ startedAt: number }>();
+  pendingTaskCount = 0;
+  /** `elapsedMs` at the last background task that arrived with no other pending. */
+  firstTaskStartedAt = 0;
   private deferredCallbacks: (() => void)[] = [];
 
   /** Android runs JavaScript timers only while `areTimersRunning` holds. */

@@ -120,6 +120,17 @@ describe('refreshing', () => {
     expect(getAccountState(phone)).toBe('signedIn');
   });
 
+  test('needs a sign-in when secure storage cannot be read', async () => {
+    const phone = await setUpPhone();
+    phone.killProcess();
+    jest.spyOn(phone.secureValues, 'get').mockImplementation(() => {
+      throw new Error('Could not decrypt the value');
+    });
+    phone.openApp();
+
+    expect(await runBackup(phone)).toMatchObject({ endReason: 'signInRequired' });
+  });
+
   test('does not store a token that arrives after a sign-out', async () => {
     const phone = await setUpPhone();
     phone.drive.oauth.expireAccessTokens();

@@ -33,6 +33,7 @@ test.each([
   ['Bearer ya29.a0Af-x_1 rejected', 'Bearer <token> rejected'],
   ['refresh 1//0gAb-c', 'refresh <token>'],
   ['PUT https://www.googleapis.com/upload?upload_id=abc failed', 'PUT <url> failed'],
+  ['Cannot open content://provider/tree/tester%40example.com', 'Cannot open <url>'],
   ['account tester@example.com', 'account t•••r@example.com'],
 ])('stores %j as %j', (message, expected) => {
   const log = openLog();

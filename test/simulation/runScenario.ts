@@ -87,6 +87,7 @@ function observeWorld({ phone, data, runs }: World, endReasons: string[]): void 
     runs.checkRunsWrite(next);
     if (!next.lastRun || next.lastRun.id === getLastRun(phone)?.id) return;
     endReasons.push(next.lastRun.endReason);
+    if (next.lastRun.endReason === 'driveFull') data.recordSessionLoss();
     data.checkRunEnd(next.lastRun);
   };
 }

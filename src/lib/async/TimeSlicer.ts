@@ -8,6 +8,7 @@ const SLICE_MS = 12;
 /** Splits long synchronous work, because the screens share the JavaScript thread with it. */
 export class TimeSlicer {
   private sliceStartedAt: number;
+  private pendingYield: Promise<void> | null = null;
 
   constructor(
     private readonly clock: Clock,
@@ -20,9 +21,13 @@ export class TimeSlicer {
     return hasElapsed(this.sliceStartedAt, SLICE_MS, this.clock.now());
   }
 
-  async yieldToEventLoop(): Promise<void> {
-    await sleep(this.clock, 0, this.signal);
-    this.sliceStartedAt = this.clock.now();
+  /** Concurrent callers share one timer. With a timer each, their slices would run back to back. */
+  yieldToEventLoop(): Promise<void> {
+    this.pendingYield ??= sleep(this.clock, 0, this.signal).then(() => {
+      this.pendingYield = null;
+      this.sliceStartedAt = this.clock.now();
+    });
+    return this.pendingYield;
   }
 
   async forEach<T>(items: readonly T[], callback: (item: T) => void): Promise<void> {

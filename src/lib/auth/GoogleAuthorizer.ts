@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getErrorMessage } from '@/lib/getErrorMessage';
 import { ApiError } from '@/lib/http/ApiError';
 import { type HttpResponse, parseResponse, sendHttpRequest } from '@/lib/http/sendHttpRequest';
 import { parseJson } from '@/lib/parseJson';
@@ -89,9 +90,8 @@ export class GoogleAuthorizer implements Authorizer {
   }
 
   async revokeAccess(): Promise<void> {
-    const tokens = await this.loadTokens();
-    if (!tokens) return;
-    const response = await this.postForm('revoke', { token: tokens.refreshToken });
+    const { refreshToken } = await this.requireTokens();
+    const response = await this.postForm('revoke', { token: refreshToken });
     const isAlreadyRevoked = getErrorCode(response) === 'invalid_token';
     if (response.status !== 200 && !isAlreadyRevoked) {
       throw new ApiError('server', `Token revocation returned HTTP ${response.status}`);
@@ -136,18 +136,18 @@ export class GoogleAuthorizer implements Authorizer {
     await this.options.secureStore.set(TOKENS_KEY, JSON.stringify(this.tokens));
   }
 
-  private async loadTokens(): Promise<Tokens | undefined> {
+  private async requireTokens(): Promise<Tokens> {
     if (this.tokens) return this.tokens;
-    const text = await this.options.secureStore.get(TOKENS_KEY);
+    const text = await this.options.secureStore.get(TOKENS_KEY).catch((error: unknown) => {
+      throw new ApiError(
+        'signInRequired',
+        `Secure storage is unreadable: ${getErrorMessage(error)}`,
+      );
+    });
     // A concurrent call may have loaded or refreshed the tokens during the read.
     this.tokens ??= parseJson(tokensSchema, text ?? '');
+    if (!this.tokens) throw new ApiError('signInRequired', 'Secure storage holds no tokens');
     return this.tokens;
-  }
-
-  private async requireTokens(): Promise<Tokens> {
-    const tokens = await this.loadTokens();
-    if (!tokens) throw new ApiError('signInRequired', 'Secure storage holds no tokens');
-    return tokens;
   }
 }
 

@@ -61,10 +61,12 @@ export class LocalFile {
   async read(offset: number, length: number): Promise<Uint8Array> {
     const { control, services } = this.context;
     control.stopSignal.throwIfAborted();
+    // One byte more exposes a provider that understates the size, which would truncate the copy.
+    const requestedLength = offset + length === this.info.size ? length + 1 : length;
     let bytes: Uint8Array;
     try {
       bytes = await raceWithSignal(
-        services.fileSystem.readBytes(this.uri, offset, length),
+        services.fileSystem.readBytes(this.uri, offset, requestedLength),
         control.stopSignal,
       );
     } catch (error) {
@@ -74,7 +76,10 @@ export class LocalFile {
     // A file that shrinks during a read is zero-padded, so the length alone proves nothing.
     await this.assertInfoUnchanged();
     if (this.info.size !== null && bytes.length !== length) {
-      throw new FileError('changed', `Read ${bytes.length} of ${length} bytes at offset ${offset}`);
+      throw new FileError(
+        'changed',
+        `Read ${bytes.length} bytes at offset ${offset}; expected ${length}`,
+      );
     }
     return bytes;
   }

@@ -5,6 +5,7 @@ import type { ScannedDirectory, ScannedFile } from './scanSource';
 
 export interface IndexedFile {
   file: ScannedFile;
+  driveFileId: string;
   isUploadedInRun: boolean;
 }
 
@@ -27,8 +28,9 @@ export async function compareWithIndex(
   const indexedFiles: IndexedFile[] = [];
   await context.slicer.forEach(directory.files, (file) => {
     const row = source.index.get(file.relativePath);
-    if (row && isUnchanged(file, row, context.hasMediaLocation)) {
-      indexedFiles.push({ file, isUploadedInRun: row.uploadedByRunId === context.runId });
+    if (row?.driveFileId && isUnchanged(context, file, row)) {
+      const isUploadedInRun = row.runId === context.runId && row.lastUploadedAt !== null;
+      indexedFiles.push({ file, driveFileId: row.driveFileId, isUploadedInRun });
     } else if (!context.failures.recountFailure(source, file.relativePath)) {
       changedFiles.push(file);
     }
@@ -42,9 +44,13 @@ export async function compareWithIndex(
   return { name: directory.name, changedFiles, indexedFiles, directories, hasChanges };
 }
 
-function isUnchanged(file: ScannedFile, row: IndexRow, hasMediaLocation: boolean): boolean {
+function isUnchanged(
+  { hasMediaLocation, runId }: PassContext,
+  file: ScannedFile,
+  row: IndexRow,
+): boolean {
   if (row.isRedacted && hasMediaLocation) return false;
-  return (
-    file.modifiedAt !== null && file.modifiedAt === row.localModified && file.size === row.size
-  );
+  if (file.modifiedAt !== row.localModified || (file.size ?? row.size) !== row.size) return false;
+  // A file with incomplete metadata is hashed once a run. Once an execution would never finish.
+  return (file.modifiedAt !== null && file.size !== null) || row.runId === runId;
 }

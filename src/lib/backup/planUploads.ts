@@ -52,14 +52,15 @@ export async function planUploads(
         remoteFile: children.get(getChildKey('file', file.name)) ?? null,
       });
     });
-    await slicer.forEach(directory.indexedFiles, ({ file, isUploadedInRun }) => {
-      if (children.has(getChildKey('file', file.name))) {
+    await slicer.forEach(directory.indexedFiles, ({ file, driveFileId, isUploadedInRun }) => {
+      const remoteFile = children.get(getChildKey('file', file.name)) ?? null;
+      if (remoteFile?.id === driveFileId) {
         progress.countIndexedFile(source.id, file, isUploadedInRun);
         return;
       }
       // Without its row the file is tried again even if this upload fails or is interrupted.
       source.index.remove(file.relativePath);
-      tasks.push({ source, file, folder, remoteFile: null });
+      tasks.push({ source, file, folder, remoteFile });
     });
 
     const nodes: PlanNode[] = [];

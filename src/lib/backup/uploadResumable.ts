@@ -33,9 +33,10 @@ export async function uploadResumable(
       return await sendChunks(context, upload, session, { isComplete: false, bytesConfirmed: 0 });
     } catch (error) {
       const isExpired = isApiError(error, 'sessionExpired');
-      if (isExpired || (error instanceof FileError && error.reason !== 'unreadable')) {
+      const isOutdated = error instanceof FileError && error.reason !== 'unreadable';
+      // A 403 for the quota also ends the session, which could repeat it after space is freed.
+      if (isExpired || isOutdated || isApiError(error, 'driveFull'))
         source.sessions.remove(file.relativePath);
-      }
       if (!isExpired || restartCount === MAX_SESSION_RESTARTS) throw error;
       const message = `Upload session rejected; restarting from 0: ${source.displayName}/${file.relativePath}`;
       context.storage.log.write('warn', message, context.runId);

@@ -1,8 +1,8 @@
 import { maskEmail } from '@/lib/auth/maskEmail';
 
 const MAX_MESSAGE_LENGTH = 2000;
-/** Native network errors can quote the request URL, and a session URI is a credential. */
-const URL_PATTERN = /https?:\/\/\S+/g;
+/** Native errors can quote a session URI, a credential, or a document URI with an account name. */
+const URL_PATTERN = /(https?|content):\/\/\S+/g;
 const TOKEN_PATTERN = /\b(ya29\.|1\/\/)[\w.-]+/g;
 const EMAIL_PATTERN = /[\w.+-]{1,64}@[\w-]+(\.[\w-]+)+/g;
 /** Control characters, line separators and bidirectional overrides. */

@@ -12,6 +12,8 @@ const KIND_BY_REASON = new Map<string, ApiErrorKind>([
   ['rateLimitExceeded', 'rateLimit'],
   ['userRateLimitExceeded', 'rateLimit'],
   ['storageQuotaExceeded', 'driveFull'],
+  ['quotaExceeded', 'driveFull'],
+  ['appNotAuthorizedToFile', 'notFound'],
   ['insufficientPermissions', 'signInRequired'],
   ['dailyLimitExceeded', 'dailyLimitExceeded'],
   ['domainPolicy', 'domainPolicy'],

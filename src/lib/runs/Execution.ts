@@ -110,7 +110,8 @@ export class Execution {
   private setKind(kind: ExecutionKind): void {
     this.kind = kind;
     this.startedAt = this.context.services.clock.now();
-    this.context.storage.log.write('info', `Execution continues in the ${kind}`, this.runId);
+    const hostName = kind === 'foreground' ? 'foreground service' : 'background task';
+    this.context.storage.log.write('info', `Executing in the ${hostName}`, this.runId);
   }
 
   private setWakeLock(isNeeded: boolean): void {

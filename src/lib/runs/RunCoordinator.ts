@@ -35,6 +35,7 @@ export class RunCoordinator {
   private readonly context: ExecutionContext;
   private lastExecution: Execution | null = null;
   private serviceRefusedAt: number | null = null;
+  private pendingTaskCount = 0;
 
   constructor(
     private readonly services: Services,
@@ -69,11 +70,18 @@ export class RunCoordinator {
 
   /** Resolves only when no work depends on the task, because Android then destroys the runtime. */
   async handleBackgroundTask(): Promise<void> {
-    this.reconcile(await this.readDevice(), true);
-    if (this.execution?.isInBackgroundTask) await this.execution.backgroundTaskDone;
-    this.attention.notifyIfOverdue();
-    await this.attention.flush();
-    await this.schedule.syncRegistration();
+    // An invocation that overlaps another gets no JavaScript timers, so it must not host new work.
+    const canHostWork = this.pendingTaskCount === 0;
+    this.pendingTaskCount++;
+    try {
+      this.reconcile(await this.readDevice(), canHostWork);
+      if (this.execution?.isInBackgroundTask) await this.execution.backgroundTaskDone;
+      this.attention.notifyIfOverdue();
+      await this.attention.flush();
+      await this.schedule.syncRegistration();
+    } finally {
+      this.pendingTaskCount--;
+    }
   }
 
   /** Android has stopped the foreground service at its daily limit. */

@@ -61,10 +61,14 @@ export class SourceManager {
   }
 
   setExcluded(sourceId: string, relativePath: string, isExcluded: boolean): void {
-    const currentPaths = this.storage.sources.find(sourceId)?.excludedPaths ?? [];
-    const otherPaths = currentPaths.filter((path) => path !== relativePath);
+    const source = this.storage.sources.find(sourceId);
+    if (!source) return;
+    const otherPaths = source.excludedPaths.filter((path) => path !== relativePath);
     const excludedPaths = isExcluded ? [...otherPaths, relativePath] : otherPaths;
-    this.storage.sources.updateSource(sourceId, { excludedPaths });
+    // The last run left out the files that are included now.
+    const lastRunStatus =
+      !isExcluded && source.lastRunStatus === 'ok' ? 'partial' : source.lastRunStatus;
+    this.storage.sources.updateSource(sourceId, { excludedPaths, lastRunStatus });
   }
 
   async refreshAvailability(): Promise<void> {

@@ -121,7 +121,7 @@ export function getPauseStatus(run: ActiveRun, isExecuting: boolean): Status | n
   return {
     kind: 'continuing',
     headline: 'Continuing soon',
-    detail: 'Android paused the backup. It carries on by itself.',
+    detail: 'Android paused the backup. It carries on in the background.',
     action: null,
   };
 }
@@ -192,11 +192,9 @@ function getIdleStatus(
   if (unavailableCount > 0)
     return { kind: 'unavailable', ...describeUnavailable(unavailableCount), action: 'addFolder' };
 
-  if (
-    !lastRun ||
-    !hasProcessedAll ||
-    enabledSources.some((source) => source.lastRunStatus !== 'ok')
-  ) {
+  const isCovered = (source: BackupSource): boolean =>
+    source.lastRunStatus === 'ok' && lastRun?.countsBySourceId[source.id] !== undefined;
+  if (!lastRun || !hasProcessedAll || !enabledSources.every(isCovered)) {
     return {
       kind: 'ready',
       headline: 'Ready to back up',

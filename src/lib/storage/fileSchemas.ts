@@ -2,16 +2,18 @@ import { z } from 'zod';
 
 import { failureReasonSchema } from './runSchemas';
 
-/** A file that Drive held with this checksum when the row was written. */
+/** The last known Drive copy of a file. */
 export const indexRowSchema = z.object({
   size: z.number(),
   /** Null never equals the file's modified time, so the file is compared by checksum. */
   localModified: z.number().nullable(),
-  md5: z.string(),
-  driveFileId: z.string(),
+  md5: z.string().nullable(),
+  /** Null unless that copy is verified to be the file: during an overwrite, or after a mismatch. */
+  driveFileId: z.string().nullable(),
   /** Null when the file was found in Drive instead of being uploaded. */
   lastUploadedAt: z.number().nullable(),
-  uploadedByRunId: z.string().nullable(),
+  /** The run that wrote the row. */
+  runId: z.string(),
   /** True for a photo or video handled without the media location permission. */
   isRedacted: z.boolean(),
 });

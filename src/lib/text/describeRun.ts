@@ -49,7 +49,14 @@ export const SIGN_IN_DESCRIPTION: Description = {
 
 export const UNAVAILABLE_LABEL = 'Folder unavailable – re-add';
 
-export function describeCounts({ filesUploaded, filesSkipped, filesFailed }: FinishedRun): string {
+export function describeCounts({
+  endReason,
+  filesUploaded,
+  filesSkipped,
+  filesFailed,
+}: FinishedRun): string {
+  if (endReason !== 'processedAll')
+    return `Didn’t finish · ${formatNumber(filesUploaded)} uploaded`;
   const counts = [
     `${formatNumber(filesUploaded)} uploaded`,
     `${formatNumber(filesSkipped)} skipped`,
@@ -117,7 +124,7 @@ export function describeRunEnd(run: FinishedRun): Description {
     case 'unexpectedError':
       return {
         headline: 'Backup didn’t finish',
-        detail: 'Something went wrong on this phone. Check its free space and try again.',
+        detail: 'Something unexpected went wrong. Try again, or look at the diagnostics.',
       };
   }
 }
@@ -140,7 +147,7 @@ function describeFullRun({
   if (filesTotal === 0)
     return { headline: 'Nothing to upload', detail: 'Your folders have no files yet.' };
   if (filesUploaded === 0)
-    return { headline: 'Nothing to upload', detail: 'Drive already has every file.' };
+    return { headline: 'Nothing to upload', detail: 'No file is new or changed.' };
   return { headline: 'Backed up', detail: 'Every upload was checked against its original.' };
 }
 

@@ -15,6 +15,11 @@ export function formatBytes(byteCount: number): string {
   return prettyBytes(Math.round(byteCount));
 }
 
+/** Two significant digits, because a speed is an estimate. */
+export function formatSpeed(bytesPerSecond: number): string {
+  return `${formatBytes(Number(bytesPerSecond.toPrecision(2)))}/s`;
+}
+
 export function formatDuration(durationMs: number): string {
   const seconds = Math.max(1, Math.round(durationMs / SECOND_MS));
   if (seconds * SECOND_MS < MINUTE_MS) return `${seconds} sec`;

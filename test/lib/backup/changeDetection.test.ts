@@ -248,6 +248,25 @@ describe('media location', () => {
     expect(getDriveChecksums(phone)).toEqual(getLocalChecksums(phone));
   });
 
+  test('pins the original before a redacted copy with another modified time replaces it', async () => {
+    const phone = await setUpBackedUpPhone({ 'photo.jpg': 1000 });
+    phone.permissions.mediaLocation = false;
+    phone.fileSystem.updateFile('Docs/photo.jpg', { modifiedAt: 5 });
+
+    await runBackup(phone);
+
+    expect(phone.drive.getItem('Phone Backup/Docs/photo.jpg').revisions[1].keepForever).toBe(true);
+  });
+
+  test('does not take a copy that failed its checksum for an original', async () => {
+    const phone = await setUpPhone({ 'photo.jpg': 1000 });
+    phone.permissions.mediaLocation = false;
+    phone.drive.uploads.corruptUploadCount = 1;
+    await runBackup(phone);
+
+    expect(await runBackup(phone)).toMatchObject({ status: 'completed', filesUploaded: 1 });
+  });
+
   test('replaces a redacted copy once the permission is granted', async () => {
     const phone = await setUpPhone({ 'photo.jpg': 1000, 'notes.txt': 10 });
     phone.permissions.mediaLocation = false;

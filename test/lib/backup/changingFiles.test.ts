@@ -123,6 +123,15 @@ test.each([
   },
 );
 
+test('fails a file whose size the provider understates instead of truncating it', async () => {
+  const phone = await setUpPhone({ 'a.bin': 5000 });
+  const getInfo = phone.fileSystem.getInfo.bind(phone.fileSystem);
+  phone.fileSystem.getInfo = async (uri) => ({ ...(await getInfo(uri)), size: 0 });
+
+  expect(await runBackup(phone)).toMatchObject({ filesFailed: 1 });
+  expect(phone.drive.listFilePaths()).toEqual([]);
+});
+
 test('fails an unreadable file and continues', async () => {
   const phone = await setUpPhone();
   phone.fileSystem.unreadablePaths.add('Docs/a.txt');

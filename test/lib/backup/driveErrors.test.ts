@@ -153,14 +153,16 @@ test('makes no duplicate when the process is killed before a create is answered'
 });
 
 describe.each([100, 6 * MIB])('a wrong checksum from Drive for %i bytes', (size) => {
-  test('fails the file and writes no index row', async () => {
+  test('fails the file and indexes no Drive id', async () => {
     const phone = await setUpPhone({ 'a.bin': size });
     phone.drive.uploads.corruptUploadCount = 1;
 
     const run = await runBackup(phone);
 
     expect(run.failures).toMatchObject([{ reason: 'checksumMismatch' }]);
-    expect(phone.app.storage.openSourceTables(getSource(phone).id).index.getKeys()).toEqual([]);
+    expect(
+      phone.app.storage.openSourceTables(getSource(phone).id).index.get('a.bin')?.driveFileId,
+    ).toBeNull();
   });
 
   test('is repaired in place by the next run', async () => {
@@ -201,6 +203,7 @@ test('completes the backup once a full Drive has space', async () => {
 
 test.each([
   ['dailyLimitExceeded', 'dailyLimitExceeded'],
+  ['quotaExceeded', 'driveFull'],
   ['domainPolicy', 'domainPolicy'],
   ['accessNotConfigured', 'accessNotConfigured'],
   ['insufficientPermissions', 'signInRequired'],
@@ -226,6 +229,35 @@ test('ends as partial after 20 consecutive files fail on 5xx', async () => {
 
   expect(run).toMatchObject({ status: 'partial', endReason: 'driveUnreachable' });
   expect(phone.drive.getRequests('multipart')).toHaveLength(20 * 4);
+});
+
+test('does not end the run for 20 failures that are not consecutive', async () => {
+  const phone = await setUpPhone(createFileSizes(60, 10));
+  phone.network.onTransferStart = ({ kind, body }) => {
+    phone.drive.clearFaults();
+    const isEvenFile =
+      kind === 'multipart' && /file\d*[02468]\.bin/.test(new TextDecoder().decode(body));
+    if (isEvenFile) phone.drive.addFault({ effect: { type: 'error', status: 503 } });
+  };
+  phone.drive.addFault({ kinds: ['list'], count: 1, effect: { type: 'hang' } });
+  phone.network.latencyMs = 0;
+
+  expect(await runBackup(phone)).toMatchObject({ endReason: 'processedAll', filesFailed: 30 });
+});
+
+test('ends as partial when a root check fails after Drive has answered', async () => {
+  const phone = await setUpPhone({ 'video.mp4': 24 * MIB });
+  await startRun(phone);
+  await phone.clock.advance(3000);
+  phone.killProcess();
+  phone.drive.addFault({ effect: { type: 'error', status: 503 } });
+
+  phone.openApp();
+
+  expect(await waitForRunEnd(phone)).toMatchObject({
+    status: 'partial',
+    endReason: 'driveUnreachable',
+  });
 });
 
 test('keeps the first 100 failures and counts all of them', async () => {

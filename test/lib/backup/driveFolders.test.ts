@@ -97,6 +97,36 @@ test('tries a missing file again after its new upload fails', async () => {
   expect(getDriveChecksums(phone)).toEqual(getLocalChecksums(phone));
 });
 
+test('does not take another Drive file of the same name for the indexed copy', async () => {
+  const phone = await setUpPhone({ 'a.txt': 1 });
+  await runBackup(phone);
+  const copy = phone.drive.getItem('Phone Backup/Docs/a.txt');
+  copy.isExplicitlyTrashed = true;
+  phone.drive.items.write(
+    null,
+    { name: 'a.txt', parents: [copy.parentId] },
+    { md5: 'other', size: 5 },
+  );
+  phone.fileSystem.writeFile('Docs/new.txt', 1);
+
+  await runBackup(phone);
+
+  expect(getDriveChecksums(phone)).toEqual(getLocalChecksums(phone));
+});
+
+test('recreates a root that the app is no longer authorized for', async () => {
+  const phone = await setUpPhone();
+  await runBackup(phone);
+  phone.drive.items.deleteForever(phone.drive.getItem('Phone Backup'));
+  phone.drive.addFault({
+    kinds: ['get'],
+    count: 1,
+    effect: { type: 'error', status: 403, reason: 'appNotAuthorizedToFile' },
+  });
+
+  expect(await runBackup(phone)).toMatchObject({ status: 'completed', filesUploaded: 3 });
+});
+
 test('uses the oldest of two root folders with one name', async () => {
   const phone = await setUpPhone();
   const oldest = phone.drive.items.write(null, { name: 'Phone Backup', mimeType: FOLDER_TYPE });

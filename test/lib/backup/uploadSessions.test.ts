@@ -78,6 +78,16 @@ test('restarts from 0 when the session expires mid-upload', async () => {
   expect(getDriveChecksums(phone)).toEqual(getLocalChecksums(phone));
 });
 
+test('does not resume a session that ended on a full Drive', async () => {
+  const phone = await setUpPhone(FILES);
+  const effect = { type: 'error', status: 403, reason: 'storageQuotaExceeded' };
+  phone.drive.addFault({ kinds: ['chunk'], count: 1, effect });
+  phone.drive.addFault({ kinds: ['querySession'], effect });
+  await runBackup(phone);
+
+  expect(await runBackup(phone)).toMatchObject({ status: 'completed' });
+});
+
 test('fails the file when three sessions in a row are rejected', async () => {
   const phone = await setUpPhone(FILES);
   phone.drive.addFault({ kinds: ['chunk'], effect: { type: 'error', status: 410 } });

@@ -204,6 +204,7 @@ describe('a background execution', () => {
     await phone.clock.advance(HOUR_MS);
 
     await runBackgroundTask(phone);
+    await runBackgroundTask(phone);
     const writtenKeys = [];
     phone.stores.onAccess = (operation, _instanceId, key) =>
       operation === 'set' && writtenKeys.push(key);
@@ -212,6 +213,41 @@ describe('a background execution', () => {
 
     expect(getDriveChecksums(phone)).toEqual(getLocalChecksums(phone));
     expect(writtenKeys).toEqual([]);
+  });
+
+  test('does not start in an invocation that overlaps a frozen one and so has no timers', async () => {
+    const phone = await setUpSlowScheduledUpload(10);
+    startBackgroundTask(phone);
+    await phone.clock.advance(2000);
+    phone.process.isFrozen = true;
+    await phone.clock.advance(HOUR_MS);
+
+    const task = startBackgroundTask(phone);
+    await phone.clock.advance(0);
+
+    expect([task.isResolved, phone.network.transfers.size]).toEqual([true, 0]);
+  });
+
+  test('finishes a run of files without a modified time over several executions', async () => {
+    const phone = await setUpDueOccurrence(createFileSizes(100, 10));
+    for (const path of phone.fileSystem.files.keys())
+      phone.fileSystem.updateFile(path, { modifiedAt: null });
+    phone.fileSystem.onRead = () => new Promise((resolve) => phone.clock.setTimer(30_000, resolve));
+
+    for (let count = 0; count < 3; count++) await runBackgroundTask(phone);
+
+    expect(getLastRun(phone)).toMatchObject({ status: 'completed', filesUploaded: 100 });
+  });
+
+  test('counts executions without progress only while they are consecutive', async () => {
+    const phone = await setUpSlowScheduledUpload(20);
+
+    for (const isBlocked of [true, true, false, true, true]) {
+      phone.fileSystem.onList = () => isBlocked && new Promise(() => {});
+      await runBackgroundTask(phone);
+    }
+
+    expect(getActiveRun(phone)?.stalledExecutionCount).toBe(2);
   });
 
   test('ends the run as partial after three executions without progress', async () => {

@@ -217,6 +217,27 @@ describe('pending occurrences', () => {
     expect(getScheduledStartTimes(phone)).toEqual(['2027-01-12T02:00Z']);
   });
 
+  test('is dropped when the schedule is turned off', async () => {
+    const phone = await setUpPendingOccurrence();
+    await changeSettings(phone, { schedule: 'off' });
+    phone.network.connect('wifi');
+
+    phone.openApp();
+    await phone.clock.advance(HOUR_MS);
+
+    expect(getScheduledStartTimes(phone)).toEqual(['2027-01-12T02:00Z']);
+  });
+
+  test('is kept when the preferred hour changes', async () => {
+    const phone = await setUpPendingOccurrence();
+    await changeSettings(phone, { preferredHour: 23 });
+    phone.network.connect('wifi');
+
+    await runSchedulerUntil(phone, '2027-01-12T08:00Z');
+
+    expect(getLastRun(phone)?.status).toBe('completed');
+  });
+
   test('retries an unreachable Drive at most once an hour', async () => {
     const phone = await setUpClosedApp();
     phone.drive.addFault({ effect: { type: 'error', status: 503 } });
