@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/theme';
-import type { StatusKind } from '@/lib/status/getHomeStatus';
+import type { StatusKind } from '@/lib/status/runStatus';
 
 import type { IconName } from './ui/Icon';
 

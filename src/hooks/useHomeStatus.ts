@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
-import { getHomeStatus, type Status } from '@/lib/status/getHomeStatus';
+import { getHomeStatus } from '@/lib/status/getHomeStatus';
+import type { Status } from '@/lib/status/runStatus';
 
 import { useApplication } from './useApplication';
 import { useTimeFormatter } from './useTimeFormatter';

@@ -1,4 +1,4 @@
-import type { StatusAction } from '@/lib/status/getHomeStatus';
+import type { StatusAction } from '@/lib/status/runStatus';
 
 import { useAction } from './useAction';
 import { useAddFolder } from './useAddFolder';

@@ -53,7 +53,7 @@ const VARIANTS: Variant[] = [
   },
 ];
 
-/** A browser has no font scale, so this doubles the size of all text except icons. */
+/** A browser has no font scale. This doubles all text, also where the phone would cap its growth. */
 function doubleTextSize(page: Page): Promise<void> {
   return page.locator('[dir=auto]:not([aria-hidden])').evaluateAll((elements) => {
     for (const element of elements) {

@@ -10,7 +10,7 @@ import { useColors } from '@/hooks/useColors';
 import { useHomeStatus } from '@/hooks/useHomeStatus';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useStatusAction } from '@/hooks/useStatusAction';
-import type { Status } from '@/lib/status/getHomeStatus';
+import type { Status } from '@/lib/status/runStatus';
 import { describeWork, getPercent } from '@/lib/text/describeProgress';
 
 import { STATUS_APPEARANCE } from '../statusAppearance';

@@ -5,7 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useApplication } from '@/hooks/useApplication';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStatusAction } from '@/hooks/useStatusAction';
-import { getPauseStatus } from '@/lib/status/getHomeStatus';
+import { getPauseStatus } from '@/lib/status/runStatus';
 import type { ActiveRun } from '@/lib/storage/runSchemas';
 
 import { Button } from '../ui/Button';

@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStatusAction } from '@/hooks/useStatusAction';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { getBaseName } from '@/lib/sources/relativePath';
-import { getEndStatus } from '@/lib/status/getHomeStatus';
+import { getEndStatus } from '@/lib/status/runStatus';
 import type { Failure, FailureReason, FinishedRun } from '@/lib/storage/runSchemas';
 import { FAILURE_DESCRIPTIONS, UNAVAILABLE_LABEL } from '@/lib/text/describeRun';
 import { formatBytes, formatDuration, formatNumber } from '@/lib/text/format';

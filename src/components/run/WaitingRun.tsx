@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { NETWORK_WAIT_TIMEOUT_MS } from '@/lib/runs/runTransitions';
-import type { Status } from '@/lib/status/getHomeStatus';
+import type { Status } from '@/lib/status/runStatus';
 import type { ActiveRun } from '@/lib/storage/runSchemas';
 import { MINUTE_MS } from '@/lib/units';
 

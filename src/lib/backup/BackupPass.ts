@@ -12,20 +12,18 @@ import { getFatalKind, isApiError, isTransientError } from '@/lib/http/ApiError'
 import type { Services } from '@/lib/services/Services';
 import type { EndReason } from '@/lib/storage/runSchemas';
 import type { Storage } from '@/lib/storage/Storage';
-import { hasElapsed } from '@/lib/time/hasElapsed';
 
 import { backUpFile } from './backUpFile';
-import { compareWithIndex } from './compareWithIndex';
 import { InterruptedError } from './errors';
 import { FailureRecorder } from './FailureRecorder';
+import { findUploads } from './findUploads';
+import { finishSource } from './finishSource';
 import { IdAllocator } from './IdAllocator';
-import { CHUNK_BYTES, MAX_BUFFERED_BYTES, MAX_SESSION_AGE_MS } from './limits';
+import { CHUNK_BYTES, MAX_BUFFERED_BYTES } from './limits';
 import { LocalFile } from './LocalFile';
-import type { OpenSource, PassContext } from './PassContext';
-import { planUploads, type UploadTask } from './planUploads';
+import type { PassContext } from './PassContext';
+import type { UploadTask } from './planUploads';
 import { ProgressTracker } from './ProgressTracker';
-import { resolveRootFolder, resolveSourceFolder } from './resolveFolders';
-import { checkAvailability, scanSource } from './scanSource';
 
 export type PassResult =
   | { type: 'ended'; endReason: EndReason }
@@ -152,41 +150,5 @@ export class BackupPass {
     const endReason =
       getFatalKind(error) ?? (isTransientError(error) ? 'driveUnreachable' : 'unexpectedError');
     return { type: 'ended', endReason };
-  }
-}
-
-async function findUploads(context: PassContext, sources: OpenSource[]): Promise<UploadTask[]> {
-  const root = await resolveRootFolder(context);
-  const scans = [];
-  for (const source of sources) {
-    const folder = await resolveSourceFolder(context, root, source);
-    const tree = await scanSource(context, source);
-    if (tree) scans.push({ source, folder, tree });
-  }
-
-  context.progress.setPhase('comparing');
-  const tasks: UploadTask[] = [];
-  for (const { source, folder, tree } of scans) {
-    const directory = await compareWithIndex(context, source, tree);
-    await context.slicer.forEach(
-      await planUploads(context, source, { directory, folder }),
-      (task) => {
-        tasks.push(task);
-        context.progress.addTask(task);
-      },
-    );
-  }
-  return tasks;
-}
-
-/** Notices a source that disappeared during the upload, and deletes its expired sessions. */
-async function finishSource(context: PassContext, source: OpenSource): Promise<void> {
-  if (context.storage.sources.find(source.id)?.isAvailable)
-    await checkAvailability(context, source);
-  for (const relativePath of source.sessions.getKeys()) {
-    const createdAt = source.sessions.get(relativePath)?.createdAt ?? 0;
-    if (hasElapsed(createdAt, MAX_SESSION_AGE_MS, context.services.clock.now())) {
-      source.sessions.remove(relativePath);
-    }
   }
 }

@@ -4,22 +4,19 @@ import {
   withoutOverrides,
 } from '@/lib/schedule/conditions';
 import type { Services } from '@/lib/services/Services';
-import type { ActiveRun, EndReason } from '@/lib/storage/runSchemas';
+import type { EndReason } from '@/lib/storage/runSchemas';
 import type { Storage } from '@/lib/storage/Storage';
 import { describeProgressNotification } from '@/lib/text/describeProgress';
-import { hasElapsed } from '@/lib/time/hasElapsed';
-import { MINUTE_MS } from '@/lib/units';
 
 import { AttentionNotification } from './AttentionNotification';
-import { Execution } from './Execution';
+import type { Execution } from './Execution';
+import { ExecutionLauncher } from './ExecutionLauncher';
 import { createLiveStore, publishDevice } from './liveState';
 import type { ExecutionContext } from './PassRunner';
 import { ProgressNotification } from './ProgressNotification';
 import { RunRecorder } from './RunRecorder';
 import { getEndReason, type Override } from './runTransitions';
 import { ScheduleTracker } from './ScheduleTracker';
-
-const SERVICE_RETRY_INTERVAL_MS = MINUTE_MS;
 
 export type ManualRunResult = 'started' | 'needsMobileData' | 'notPossible';
 
@@ -33,8 +30,7 @@ export class RunCoordinator {
   private readonly recorder: RunRecorder;
   private readonly schedule: ScheduleTracker;
   private readonly context: ExecutionContext;
-  private lastExecution: Execution | null = null;
-  private serviceRefusedAt: number | null = null;
+  private readonly launcher: ExecutionLauncher;
   private pendingTaskCount = 0;
 
   constructor(
@@ -60,6 +56,7 @@ export class RunCoordinator {
       reservedIds: new Map(),
       evaluate,
     };
+    this.launcher = new ExecutionLauncher(this.context);
     void notification.hide();
   }
 
@@ -86,7 +83,7 @@ export class RunCoordinator {
 
   /** Android has stopped the foreground service at its daily limit. */
   handleServiceTimeout(): void {
-    this.serviceRefusedAt = this.services.clock.now();
+    this.launcher.recordServiceRefusal();
     this.execution?.end(true);
   }
 
@@ -104,7 +101,7 @@ export class RunCoordinator {
 
     this.recorder.startRun('manual');
     if (override) this.recorder.dispatch({ type: 'overridden', override });
-    this.serviceRefusedAt = null;
+    this.launcher.clearServiceRefusal();
     this.reconcile(device);
     return 'started';
   }
@@ -135,9 +132,13 @@ export class RunCoordinator {
   }
 
   private get execution(): Execution | null {
-    return this.lastExecution?.isEnded ? null : this.lastExecution;
+    return this.launcher.execution;
   }
 
+  /**
+   * The run is updated after each step that can affect it: first so that a run that has timed out
+   * does not drop a due occurrence, then for a new run, and last for a new execution.
+   */
   private reconcile(device: DeviceState, isBackgroundTask = false): void {
     publishDevice(this.live, device);
     this.schedule.syncState();
@@ -146,7 +147,7 @@ export class RunCoordinator {
     this.updateRun(device);
 
     const run = this.recorder.getActiveRun();
-    if (run) this.hostRun(run, isBackgroundTask);
+    if (run) this.launcher.hostRun(run, isBackgroundTask);
     this.updateRun(device);
     void this.schedule.syncRegistration();
   }
@@ -174,29 +175,6 @@ export class RunCoordinator {
       this.services.clock.now(),
     );
     if (endReason) this.endRun(endReason);
-  }
-
-  /** Gives `run` an execution in the foreground service or the background task, if one can start. */
-  private hostRun(run: ActiveRun, isBackgroundTask: boolean): void {
-    const { clock, visibility } = this.services;
-    const mayStartService =
-      visibility.isOpen() &&
-      run.waitReason !== 'unplugged' &&
-      (this.serviceRefusedAt === null ||
-        hasElapsed(this.serviceRefusedAt, SERVICE_RETRY_INTERVAL_MS, clock.now()));
-    const mayUseTask = isBackgroundTask && run.waitReason === null;
-
-    if (!this.execution && (mayStartService || mayUseTask)) {
-      this.lastExecution = new Execution(this.context, run.id, mayUseTask);
-    }
-    if (mayStartService && this.execution?.needsService) {
-      void this.storage.log.catchError('Starting the service', this.moveToService(this.execution));
-    }
-  }
-
-  private async moveToService(execution: Execution): Promise<void> {
-    if (await execution.moveToService()) await this.context.evaluate();
-    else this.serviceRefusedAt = this.services.clock.now();
   }
 
   private endRun(endReason: EndReason): void {

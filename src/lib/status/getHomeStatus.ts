@@ -1,54 +1,22 @@
 import { type DeviceState, getWaitReason, withoutOverrides } from '@/lib/schedule/conditions';
 import { getOverdueDurationMs } from '@/lib/schedule/scheduleRules';
 import type { Account, BackupSource, Settings } from '@/lib/storage/configSchemas';
-import type {
-  ActiveRun,
-  FinishedRun,
-  Runs,
-  ScheduleState,
-  WaitReason,
-} from '@/lib/storage/runSchemas';
+import type { FinishedRun, Runs, ScheduleState, WaitReason } from '@/lib/storage/runSchemas';
 import {
-  type Description,
   describeOverdue,
   describeRunEnd,
   describeUnavailable,
   SIGN_IN_DESCRIPTION,
-  WAIT_DESCRIPTIONS,
 } from '@/lib/text/describeRun';
 import type { TimeFormatter } from '@/lib/text/TimeFormatter';
 
-export type StatusKind =
-  | WaitReason
-  | 'empty'
-  | 'signInRequired'
-  | 'running'
-  | 'disabled'
-  | 'driveFull'
-  | 'overdue'
-  | 'continuing'
-  | 'paused'
-  | 'failed'
-  | 'partial'
-  | 'cancelled'
-  | 'unavailable'
-  | 'ready'
-  | 'completed';
-
-export type StatusAction =
-  | 'addFolder'
-  | 'signIn'
-  | 'viewProgress'
-  | 'seeDetails'
-  | 'manageStorage'
-  | 'useMobileData'
-  | 'startWithoutCharger'
-  | 'openBatterySettings';
-
-export interface Status extends Description {
-  kind: StatusKind;
-  action: StatusAction | null;
-}
+import {
+  ACTION_BY_WAIT_REASON,
+  getEndStatus,
+  getPauseStatus,
+  getWaitStatus,
+  type Status,
+} from './runStatus';
 
 export interface HomeState extends Runs {
   account: Account;
@@ -58,13 +26,6 @@ export interface HomeState extends Runs {
   isExecuting: boolean;
   device: DeviceState | null;
 }
-
-const ACTION_BY_WAIT_REASON: Record<WaitReason, StatusAction | null> = {
-  unplugged: 'startWithoutCharger',
-  offline: null,
-  cellular: 'useMobileData',
-  metered: 'useMobileData',
-};
 
 const OVERDUE_CAUSE_BY_WAIT_REASON: Record<WaitReason, string> = {
   unplugged: 'Scheduled backups need a charger, and your phone is unplugged.',
@@ -111,37 +72,6 @@ export function getHomeStatus(state: HomeState, time: TimeFormatter): Status {
     };
   if (waitReason) return getWaitStatus(waitReason);
   return pauseStatus ?? getIdleStatus(enabledSources, lastRun, time);
-}
-
-/** Why `run` is not working, or null while it is working or stopping. */
-export function getPauseStatus(run: ActiveRun, isExecuting: boolean): Status | null {
-  if (run.isCancelRequested) return null;
-  if (run.waitReason) return getWaitStatus(run.waitReason);
-  if (isExecuting) return null;
-  return {
-    kind: 'continuing',
-    headline: 'Continuing soon',
-    detail: 'Android paused the backup. It carries on in the background.',
-    action: null,
-  };
-}
-
-function getWaitStatus(waitReason: WaitReason): Status {
-  return {
-    kind: waitReason,
-    ...WAIT_DESCRIPTIONS[waitReason],
-    action: ACTION_BY_WAIT_REASON[waitReason],
-  };
-}
-
-export function getEndStatus(run: FinishedRun): Status {
-  const description = describeRunEnd(run);
-  if (run.endReason === 'driveFull')
-    return { kind: 'driveFull', ...description, action: 'manageStorage' };
-  if (run.endReason === 'signInRequired')
-    return { kind: 'signInRequired', ...description, action: 'signIn' };
-  const kind = run.endReason === 'waitTimeout' ? 'paused' : run.status;
-  return { kind, ...description, action: 'seeDetails' };
 }
 
 /** Why the active run, or else the pending occurrence, cannot work now. */
