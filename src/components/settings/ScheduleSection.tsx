@@ -8,8 +8,9 @@ import type { SettingsChanges } from '@/lib/settings/SettingsManager';
 import type { Settings } from '@/lib/storage/configSchemas';
 
 import { AppText } from '../ui/AppText';
-import { ChoiceGrid, type ChoiceProps } from '../ui/ChoiceGrid';
+import { ChoiceGrid } from '../ui/ChoiceGrid';
 import { Dialog } from '../ui/Dialog';
+import type { ChoiceProps } from '../ui/RadioGroup';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';

@@ -10,7 +10,7 @@ import type { SecureStore } from '@/lib/services/SecureStore';
 import type { Services } from '@/lib/services/Services';
 import { MINUTE_MS, SECOND_MS } from '@/lib/units';
 
-export const DRIVE_FILE_SCOPE = 'https://www.googleapis.com/auth/drive.file';
+const DRIVE_FILE_SCOPE = 'https://www.googleapis.com/auth/drive.file';
 const OAUTH_ORIGIN = 'https://oauth2.googleapis.com';
 const TOKENS_KEY = 'tokens';
 const EXPIRY_MARGIN_MS = MINUTE_MS;
