@@ -24,7 +24,7 @@ const SIZES_BY_PATH: Record<string, number> = {
 const PHOTO_COUNT = 42;
 const THUMBNAIL_COUNT = 6;
 
-/** A phone with typical content, whose first backup takes about 40 seconds. */
+/** A phone with typical content, whose first backup takes about half a minute. */
 export function createSamplePhone(
   clock = new FakeClock(Date.parse('2027-01-11T09:41Z')),
 ): FakePhone {
