@@ -21,7 +21,11 @@ export async function renderScene(sceneName: SceneName): Promise<FakePhone> {
 }
 
 export function advanceClock(phone: FakePhone, durationMs: number): Promise<void> {
-  return act(() => phone.clock.advance(durationMs));
+  return act(async () => {
+    await phone.clock.advance(durationMs);
+    // FlashList updates its state one animation frame after it mounts.
+    await new Promise(requestAnimationFrame);
+  });
 }
 
 /** Of several matches it presses the last, which is the one in a dialog. */
