@@ -2,10 +2,9 @@ import type { DriveFile } from '@/lib/drive/DriveClient';
 import { isMediaFile } from '@/lib/drive/mimeTypes';
 import { ApiError } from '@/lib/http/ApiError';
 import type { IndexRow, UploadSession } from '@/lib/storage/fileSchemas';
-import { hasElapsed } from '@/lib/time/hasElapsed';
 
 import { FileError } from './errors';
-import { MAX_SESSION_AGE_MS } from './limits';
+import { isSessionExpired } from './isSessionExpired';
 import type { Digest, LocalFile } from './LocalFile';
 import type { PassContext } from './PassContext';
 import type { UploadTask } from './planUploads';
@@ -95,8 +94,7 @@ function findSession(
   isRedacted: boolean,
 ): UploadSession | null {
   const session = source.sessions.get(file.relativePath);
-  if (!session || hasElapsed(session.createdAt, MAX_SESSION_AGE_MS, services.clock.now()))
-    return null;
+  if (!session || isSessionExpired(session, services.clock.now())) return null;
   const isSameVersion =
     session.localModified === info.modifiedAt &&
     session.totalBytes === (info.size ?? session.totalBytes) &&

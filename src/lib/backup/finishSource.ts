@@ -1,6 +1,4 @@
-import { hasElapsed } from '@/lib/time/hasElapsed';
-
-import { MAX_SESSION_AGE_MS } from './limits';
+import { isSessionExpired } from './isSessionExpired';
 import type { OpenSource, PassContext } from './PassContext';
 import { checkAvailability } from './scanSource';
 
@@ -9,8 +7,8 @@ export async function finishSource(context: PassContext, source: OpenSource): Pr
   if (context.storage.sources.find(source.id)?.isAvailable)
     await checkAvailability(context, source);
   for (const relativePath of source.sessions.getKeys()) {
-    const createdAt = source.sessions.get(relativePath)?.createdAt ?? 0;
-    if (hasElapsed(createdAt, MAX_SESSION_AGE_MS, context.services.clock.now())) {
+    const session = source.sessions.get(relativePath);
+    if (!session || isSessionExpired(session, context.services.clock.now())) {
       source.sessions.remove(relativePath);
     }
   }

@@ -5,18 +5,22 @@ import type { FinishedRun } from '@/lib/storage/runSchemas';
 import type { Storage } from '@/lib/storage/Storage';
 import { describeOverdue, describeRunEnd } from '@/lib/text/describeRun';
 
+import { CallQueue } from './CallQueue';
+
 /** The one notification that asks the user to act. */
 export class AttentionNotification {
-  private pendingCall = Promise.resolve();
+  private readonly calls: CallQueue;
 
   constructor(
     private readonly services: Pick<Services, 'clock' | 'notifier' | 'visibility'>,
     private readonly storage: Storage,
-  ) {}
+  ) {
+    this.calls = new CallQueue(storage.log, 'Attention notification');
+  }
 
   handleRunEnd(run: FinishedRun): void {
     const { notifier, visibility } = this.services;
-    if (run.status === 'completed') this.enqueue(() => notifier.hideAttention());
+    if (run.status === 'completed') void this.calls.enqueue(() => notifier.hideAttention());
     if (run.status === 'completed' || run.status === 'cancelled' || visibility.isOpen()) return;
 
     const isRetriedSilently =
@@ -52,17 +56,10 @@ export class AttentionNotification {
 
   /** Resolves once Android has every change made so far. */
   flush(): Promise<void> {
-    return this.pendingCall;
+    return this.calls.flush();
   }
 
   private show(content: AttentionContent): void {
-    this.enqueue(() => this.services.notifier.showAttention(content));
-  }
-
-  private enqueue(call: () => Promise<void>): void {
-    this.pendingCall = this.storage.log.catchError(
-      'Attention notification',
-      this.pendingCall.then(call),
-    );
+    void this.calls.enqueue(() => this.services.notifier.showAttention(content));
   }
 }

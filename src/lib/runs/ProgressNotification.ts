@@ -5,6 +5,8 @@ import type { ProgressContent } from '@/lib/services/Notifier';
 import type { Services } from '@/lib/services/Services';
 import { SECOND_MS } from '@/lib/units';
 
+import { CallQueue } from './CallQueue';
+
 const UPDATE_INTERVAL_MS = SECOND_MS;
 /** An execution renews the notification every 5 s, so only a dead process lets it expire. */
 const EXPIRY_MS = 30 * SECOND_MS;
@@ -15,8 +17,8 @@ const EXPIRY_MS = 30 * SECOND_MS;
  */
 export class ProgressNotification {
   private owner: 'none' | 'notifier' | 'service' = 'none';
-  private pendingCall = Promise.resolve();
   private isUpdating = false;
+  private readonly calls: CallQueue;
   private readonly throttle: Throttle;
 
   /** `getContent` returns null when there is no active run. */
@@ -25,12 +27,13 @@ export class ProgressNotification {
     private readonly log: Log,
     private readonly getContent: () => ProgressContent | null,
   ) {
+    this.calls = new CallQueue(log, 'Progress notification');
     this.throttle = new Throttle(services.clock, UPDATE_INTERVAL_MS, () => void this.update());
   }
 
   /** The notification appears with the first update. */
   showWithoutService(): void {
-    void this.enqueue(async () => {
+    void this.calls.enqueue(async () => {
       this.owner = 'notifier';
     });
   }
@@ -38,7 +41,7 @@ export class ProgressNotification {
   /** Resolves to false when Android refuses the service. */
   async startService(): Promise<boolean> {
     let isStarted = false;
-    await this.enqueue(async () => {
+    await this.calls.enqueue(async () => {
       const content = this.getContent();
       if (!content) return;
       await this.services.notifier.hideProgress();
@@ -61,7 +64,7 @@ export class ProgressNotification {
   /** Removes the notification, also one that a killed process left, and stops the service. */
   hide(): Promise<void> {
     this.throttle.cancel();
-    return this.enqueue(async () => {
+    return this.calls.enqueue(async () => {
       const wasService = this.owner === 'service';
       this.owner = 'none';
       await (wasService
@@ -72,7 +75,7 @@ export class ProgressNotification {
 
   private async update(): Promise<void> {
     this.isUpdating = true;
-    await this.enqueue(async () => {
+    await this.calls.enqueue(async () => {
       const content = this.getContent();
       if (content && this.owner === 'service')
         await this.services.foregroundService.update(content);
@@ -80,10 +83,5 @@ export class ProgressNotification {
         await this.services.notifier.showProgress(content, EXPIRY_MS);
     });
     this.isUpdating = false;
-  }
-
-  private enqueue(call: () => Promise<void>): Promise<void> {
-    this.pendingCall = this.log.catchError('Progress notification', this.pendingCall.then(call));
-    return this.pendingCall;
   }
 }

@@ -5,18 +5,21 @@ import type { Services } from '@/lib/services/Services';
 import type { Storage } from '@/lib/storage/Storage';
 import { toWallTime } from '@/lib/time/wallTime';
 
+import { CallQueue } from './CallQueue';
 import type { RunRecorder } from './RunRecorder';
 
 /** Applies `scheduleRules` to storage, and keeps the background task registered while it is needed. */
 export class ScheduleTracker {
   private isTaskRegistered: boolean | undefined;
-  private pendingRegistration = Promise.resolve();
+  private readonly calls: CallQueue;
 
   constructor(
     private readonly services: Pick<Services, 'clock' | 'scheduler'>,
     private readonly storage: Storage,
     private readonly recorder: RunRecorder,
-  ) {}
+  ) {
+    this.calls = new CallQueue(storage.log, 'Background task registration');
+  }
 
   syncState(): void {
     const { clock } = this.services;
@@ -49,14 +52,13 @@ export class ScheduleTracker {
 
   /** Never rejects. A failed registration is logged and repeated by the next call. */
   syncRegistration(): Promise<void> {
-    const { log, schedule } = this.storage;
+    const { schedule } = this.storage;
     const isNeeded = schedule.get().activation !== null || this.recorder.getActiveRun() !== null;
     if (isNeeded !== this.isTaskRegistered) {
       this.isTaskRegistered = isNeeded;
-      const registration = this.pendingRegistration.then(() => this.setRegistered(isNeeded));
-      this.pendingRegistration = log.catchError('Background task registration', registration);
+      void this.calls.enqueue(() => this.setRegistered(isNeeded));
     }
-    return this.pendingRegistration;
+    return this.calls.flush();
   }
 
   private async setRegistered(isRegistered: boolean): Promise<void> {

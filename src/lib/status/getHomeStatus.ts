@@ -2,12 +2,7 @@ import { type DeviceState, getWaitReason, withoutOverrides } from '@/lib/schedul
 import { getOverdueDurationMs } from '@/lib/schedule/scheduleRules';
 import type { Account, BackupSource, Settings } from '@/lib/storage/configSchemas';
 import type { FinishedRun, Runs, ScheduleState, WaitReason } from '@/lib/storage/runSchemas';
-import {
-  describeOverdue,
-  describeRunEnd,
-  describeUnavailable,
-  SIGN_IN_DESCRIPTION,
-} from '@/lib/text/describeRun';
+import { describeOverdue, describeRunEnd, describeUnavailable } from '@/lib/text/describeRun';
 import type { TimeFormatter } from '@/lib/text/TimeFormatter';
 
 import {
@@ -15,6 +10,7 @@ import {
   getEndStatus,
   getPauseStatus,
   getWaitStatus,
+  SIGN_IN_STATUS,
   type Status,
 } from './runStatus';
 
@@ -49,8 +45,7 @@ export function getHomeStatus(state: HomeState, time: TimeFormatter): Status {
       action: 'addFolder',
     };
   }
-  if (account.state === 'signInRequired')
-    return { kind: 'signInRequired', ...SIGN_IN_DESCRIPTION, action: 'signIn' };
+  if (account.state === 'signInRequired') return SIGN_IN_STATUS;
   const pauseStatus = activeRun && getPauseStatus(activeRun, state.isExecuting);
   if (activeRun && !pauseStatus) {
     return { kind: 'running', headline: 'Backing up', detail: '', action: 'viewProgress' };

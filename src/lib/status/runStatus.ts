@@ -1,5 +1,10 @@
 import type { ActiveRun, FinishedRun, WaitReason } from '@/lib/storage/runSchemas';
-import { type Description, describeRunEnd, WAIT_DESCRIPTIONS } from '@/lib/text/describeRun';
+import {
+  type Description,
+  describeRunEnd,
+  SIGN_IN_DESCRIPTION,
+  WAIT_DESCRIPTIONS,
+} from '@/lib/text/describeRun';
 
 export type StatusKind =
   | WaitReason
@@ -40,6 +45,12 @@ export const ACTION_BY_WAIT_REASON: Record<WaitReason, StatusAction | null> = {
   metered: 'useMobileData',
 };
 
+export const SIGN_IN_STATUS: Status = {
+  kind: 'signInRequired',
+  ...SIGN_IN_DESCRIPTION,
+  action: 'signIn',
+};
+
 /** Why `run` is not working, or null while it is working or stopping. */
 export function getPauseStatus(run: ActiveRun, isExecuting: boolean): Status | null {
   if (run.isCancelRequested) return null;
@@ -65,8 +76,7 @@ export function getEndStatus(run: FinishedRun): Status {
   const description = describeRunEnd(run);
   if (run.endReason === 'driveFull')
     return { kind: 'driveFull', ...description, action: 'manageStorage' };
-  if (run.endReason === 'signInRequired')
-    return { kind: 'signInRequired', ...description, action: 'signIn' };
+  if (run.endReason === 'signInRequired') return SIGN_IN_STATUS;
   const kind = run.endReason === 'waitTimeout' ? 'paused' : run.status;
   return { kind, ...description, action: 'seeDetails' };
 }
