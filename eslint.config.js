@@ -23,6 +23,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'import/no-named-as-default-member': 'off',
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
     },
   },

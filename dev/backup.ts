@@ -22,8 +22,9 @@ function parseOptions(): { directory: string; driveUrl: string | undefined } {
   if (positionals.length !== 1 || !positionals[0]) throw new Error(USAGE);
   // npm runs scripts in the project root and keeps the caller's directory in INIT_CWD.
   const directory = resolve(process.env.INIT_CWD ?? '', positionals[0]);
-  if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory())
+  if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) {
     throw new Error(`Not a directory: ${directory}`);
+  }
   return { directory, driveUrl: values['drive-url'] };
 }
 

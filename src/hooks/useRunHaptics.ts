@@ -12,8 +12,9 @@ export function useRunHaptics(): void {
     () =>
       storage.runs.state.subscribe((current, previous) => {
         const effect = getEffect(current, previous);
-        if (effect && services.visibility.isOpen())
+        if (effect && services.visibility.isOpen()) {
           void storage.log.catchError('Haptic feedback', services.shell.playHaptic(effect));
+        }
       }),
     [services, storage],
   );

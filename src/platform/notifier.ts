@@ -32,8 +32,9 @@ export const notifier: Notifier = {
         await notifee.getInitialNotification();
         await listener({ type: 'open', target: getTarget(detail.notification) });
       }
-      if (type === EventType.ACTION_PRESS && detail.pressAction?.id === CANCEL_ACTION_ID)
+      if (type === EventType.ACTION_PRESS && detail.pressAction?.id === CANCEL_ACTION_ID) {
         await listener({ type: 'cancel' });
+      }
     });
   },
 

@@ -36,7 +36,8 @@ export const permissions: Permissions = {
   async openSettings(page) {
     if (page === 'appInfo') await Linking.openSettings();
     if (page === 'notifications') await notifee.openNotificationSettings();
-    if (page === 'batteryOptimization')
+    if (page === 'batteryOptimization') {
       await startActivityAsync(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS);
+    }
   },
 };

@@ -82,8 +82,9 @@ async function captureState(
     else await page.getByRole(step.role, { name: step.name }).last().click();
     await page.evaluate(`advanceClock(${STEP_DURATION_MS})`);
   }
-  for (const text of state.expected)
+  for (const text of state.expected) {
     await page.getByText(text).filter({ visible: true }).first().waitFor();
+  }
   if (variant.hasLargeText) await doubleTextSize(page);
 
   await page.waitForTimeout(ANIMATION_MS);

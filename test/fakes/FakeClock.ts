@@ -66,8 +66,9 @@ export class FakeClock implements Clock {
     const endAt = this.elapsedMs + timeoutMs;
     await flushPromises();
     while (!isDone()) {
-      if (!(await this.runNextTimer(endAt)))
+      if (!(await this.runNextTimer(endAt))) {
         throw new Error(`Condition not met within ${timeoutMs} ms`);
+      }
     }
   }
 

@@ -99,8 +99,9 @@ export class FakeNetwork {
 
     const cancelArrival = clock.setTimer(sendMs + latencyMs / 2, () => {
       const result = drive.handleRequest(request);
-      if (result !== 'hang')
+      if (result !== 'hang') {
         clock.setTimer(latencyMs / 2, () => end(result === 'dropped' ? null : result));
+      }
     });
     const transfer: Transfer = {
       request,

@@ -68,8 +68,9 @@ export class FakeNotifications {
   createForegroundService(process: FakeProcess): ForegroundService {
     return {
       start: async (content) => {
-        if (this.isServiceRefused || !this.environment.isAppOpen())
+        if (this.isServiceRefused || !this.environment.isAppOpen()) {
           throw new Error('ForegroundServiceStartNotAllowedException');
+        }
         this.isServiceRunning = true;
         this.post(content);
       },

@@ -109,8 +109,9 @@ export class FakePhone {
     await process.backgroundTask?.();
     process.pendingTaskCount--;
     this.clock.setTimer(RUNTIME_GRACE_MS, () => {
-      if (process.isAlive && !process.hasActivity && process.pendingTaskCount === 0)
+      if (process.isAlive && !process.hasActivity && process.pendingTaskCount === 0) {
         this.killProcess();
+      }
     });
   }
 

@@ -49,8 +49,9 @@ export class DataInvariants {
     const item = this.phone.drive.items.findById(row.driveFileId);
     const path = `Phone Backup/${this.getSources().find(({ id }) => id === sourceId)?.displayName}/${relativePath}`;
     const [head] = item?.revisions ?? [];
-    if (head?.md5 !== row.md5 || head.size !== row.size)
+    if (head?.md5 !== row.md5 || head.size !== row.size) {
       this.report(3, `Drive lacks the checksum of row ${path}`);
+    }
     if (item && !this.phone.drive.items.isTrashed(item)) this.removedPaths.delete(path);
   }
 

@@ -33,8 +33,9 @@ export class RunInvariants {
     const { run, abort } = BackupPass.prototype;
     const { livePasses, phone, report } = this;
     BackupPass.prototype.run = function () {
-      if ([...livePasses.values()].some((process) => process?.isAlive))
+      if ([...livePasses.values()].some((process) => process?.isAlive)) {
         report(1, 'Two passes are live');
+      }
       livePasses.set(this, phone.process);
       return run.call(this).finally(() => livePasses.delete(this));
     };
@@ -61,8 +62,9 @@ export class RunInvariants {
     if (previous && next.activeRun?.id !== previous.id && next.lastRun?.id !== previous.id) {
       this.report(1, 'An active run was replaced without ending');
     }
-    if (this.pendingOverride && next.activeRun)
+    if (this.pendingOverride && next.activeRun) {
       this.grantOverride(this.pendingOverride, next.activeRun.id);
+    }
     this.pendingOverride = null;
   }
 
@@ -70,14 +72,16 @@ export class RunInvariants {
     if (!UPLOAD_KINDS.includes(kind)) return;
     const run = getActiveRun(this.phone);
     if (!run) return this.report(1, `A ${kind} request started without an active run`);
-    if (!this.isNetworkAllowed())
+    if (!this.isNetworkAllowed()) {
       this.report(2, `A ${kind} request started on ${this.phone.network.name}`);
+    }
     const needsCharger =
       run.trigger === 'scheduled' &&
       this.getSettings().chargingOnly &&
       this.chargerOverrideRunId !== run.id;
-    if (needsCharger && !this.phone.isPluggedIn)
+    if (needsCharger && !this.phone.isPluggedIn) {
       this.report(2, `A ${kind} request started unplugged`);
+    }
   }
 
   /** Called after every action and timer. */
@@ -111,8 +115,9 @@ export class RunInvariants {
 
   private isNetworkAllowed(): boolean {
     const { clock, network } = this.phone;
-    if (network.name === 'wifi' || network.name === 'ethernet' || !this.getSettings().wifiOnly)
+    if (network.name === 'wifi' || network.name === 'ethernet' || !this.getSettings().wifiOnly) {
       return true;
+    }
     const permission = this.mobileDataPermission;
     return (
       permission?.runId === getActiveRun(this.phone)?.id &&

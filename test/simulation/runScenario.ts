@@ -29,8 +29,9 @@ export async function runScenario(scenario: Scenario): Promise<ScenarioResult> {
   const violations: string[] = [];
   const endReasons: string[] = [];
   const report: ReportViolation = (invariantNumber, message) => {
-    if (violations.length < 5)
+    if (violations.length < 5) {
       violations.push(`Invariant ${invariantNumber} at ${phone.clock.elapsedMs} ms: ${message}`);
+    }
   };
   const world = {
     phone,
@@ -79,8 +80,9 @@ function observeWorld({ phone, data, runs }: World, endReasons: string[]): void 
   };
   phone.stores.onAccess = (operation, instanceId, key, value = '') => {
     if (operation !== 'set') return;
-    if (instanceId.startsWith('index-'))
+    if (instanceId.startsWith('index-')) {
       data.checkIndexWrite(instanceId.slice('index-'.length), key, JSON.parse(value));
+    }
     if (key.startsWith('session/')) data.checkSessionWrite(key, JSON.parse(value));
     if (key !== 'runs') return;
     const next = JSON.parse(value) as Runs;

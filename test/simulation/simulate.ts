@@ -19,8 +19,9 @@ export async function simulate(seed: number, scenarioCount: number): Promise<Sim
   const property = fc.asyncProperty(fc.noBias(scenarioArbitrary), async (scenario) => {
     const { violations, endReasons, elapsedMs } = await runScenario(scenario);
     totalElapsedMs += elapsedMs;
-    for (const reason of endReasons)
+    for (const reason of endReasons) {
       runCountsByEndReason[reason] = (runCountsByEndReason[reason] ?? 0) + 1;
+    }
     if (violations.length > 0) throw new Error(violations.join('\n'));
   });
 

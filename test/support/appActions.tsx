@@ -37,11 +37,12 @@ export async function performStep(phone: FakePhone, step: UserStep): Promise<voi
 
 /** Presses buttons in order. A string must be the whole name. */
 export async function pressButtons(phone: FakePhone, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names)
+  for (const name of names) {
     await performStep(phone, {
       role: 'button',
       name: typeof name === 'string' ? new RegExp(`^${name}$`) : name,
     });
+  }
 }
 
 export async function finishRun(phone: FakePhone): Promise<void> {

@@ -41,8 +41,9 @@ export function createNotifyKitMock() {
         throw new Error('POST_NOTIFICATIONS permission is not granted');
       }
       if (asForegroundService && !native.isServiceRunning) {
-        if (native.serviceStart === 'refused')
+        if (native.serviceStart === 'refused') {
           throw new Error('ForegroundServiceStartNotAllowedException');
+        }
         if (native.serviceStart === 'lost') return;
         setImmediate(() => runService(notification));
       }

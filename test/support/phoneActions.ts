@@ -27,8 +27,9 @@ export async function setUpPhone(
 
 export function writeFiles(phone: FakePhone, files: FileSizes): void {
   phone.fileSystem.createDirectory('Docs');
-  for (const [path, size] of Object.entries(files))
+  for (const [path, size] of Object.entries(files)) {
     phone.fileSystem.writeFile(`Docs/${path}`, size);
+  }
 }
 
 export function createFileSizes(fileCount: number, size: number, directory = ''): FileSizes {

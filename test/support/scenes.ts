@@ -237,17 +237,19 @@ export const SCENES = {
     fileSystem.unreadablePaths.add('Documents'),
   ),
   manySubfolders: combineSteps(ready, ({ fileSystem }) => {
-    for (let number = 1; number <= 5000; number++)
+    for (let number = 1; number <= 5000; number++) {
       fileSystem.createDirectory(`Documents/Album ${number}`);
+    }
   }),
 
   emptyLog: combineSteps(ready, ({ app }) => app.storage.log.clear()),
   fullLog: combineSteps(ready, ({ app }) => {
-    for (let number = 1; number <= 5000; number++)
+    for (let number = 1; number <= 5000; number++) {
       app.storage.log.write(
         'warn',
         `Not backed up: Camera/IMG_${number}.jpg (File no longer exists)`,
       );
+    }
   }),
   sharingBroken: combineSteps(completed, ({ shell }) => (shell.isSharingBroken = true)),
 

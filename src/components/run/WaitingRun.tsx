@@ -19,8 +19,9 @@ export function WaitingRun({ run, status }: { run: ActiveRun; status: Status }):
   const appearance = STATUS_APPEARANCE[status.kind];
   const lines = [status.detail, ...describeTimeLeft(run, now)];
 
-  if (run.bytesTotal === 0)
+  if (run.bytesTotal === 0) {
     return <Hero {...appearance} headline={status.headline} lines={lines} fillsScreen />;
+  }
   return (
     <View style={styles.content}>
       <RunRing tone={appearance.tone} totals={run} />

@@ -126,7 +126,7 @@ export class BackupPass {
       if (result === 'uploaded') failures.recordUpload();
       progress.finishTask(task, result);
     } catch (error) {
-      failures.record(task.source, task.file.relativePath, failures.toFileError(error));
+      failures.recordFailure(task.source, task.file.relativePath, failures.toFileError(error));
       progress.finishTask(task, 'failed');
     }
   }
@@ -140,8 +140,9 @@ export class BackupPass {
 
   private toResult(error: unknown): PassResult {
     const { canRestart, runId, storage } = this.options;
-    if (error instanceof InterruptedError || this.abortController.signal.aborted)
+    if (error instanceof InterruptedError || this.abortController.signal.aborted) {
       return { type: 'interrupted' };
+    }
     if (canRestart && isApiError(error, 'notFound')) {
       storage.log.write('warn', 'A Drive item was deleted during the run; comparing again', runId);
       return { type: 'restart' };

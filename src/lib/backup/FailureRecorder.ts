@@ -38,13 +38,13 @@ export class FailureRecorder {
   }
 
   /** The file is not tried again in this run. */
-  record(source: OpenSource, relativePath: string, error: FileError): void {
+  recordFailure(source: OpenSource, relativePath: string, error: FileError): void {
     source.failedPaths.set(relativePath, { runId: this.runId, reason: error.reason });
-    this.recordScanError(source, relativePath, error);
+    this.reportFailure(source, relativePath, error);
   }
 
-  /** Nothing is stored, because every pass scans again. */
-  recordScanError(source: OpenSource, relativePath: string, { reason, message }: FileError): void {
+  /** Counts and logs without storing, which suits a scan error: every pass scans again. */
+  reportFailure(source: OpenSource, relativePath: string, { reason, message }: FileError): void {
     this.progress.countFailure(source, relativePath, reason);
     const level = reason === 'changed' || reason === 'vanished' ? 'warn' : 'error';
     this.log.write(

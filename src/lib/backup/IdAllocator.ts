@@ -33,8 +33,9 @@ export class IdAllocator {
       throw error;
     });
     this.reservedIds.delete(key);
-    if (!file || file.isTrashed)
+    if (!file || file.isTrashed) {
       throw new ApiError('notFound', `New ${item.type} is deleted or trashed`);
+    }
     return file;
   }
 

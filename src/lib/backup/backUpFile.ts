@@ -33,8 +33,9 @@ export async function backUpFile(
     source.sessions.remove(file.relativePath);
   }
 
-  if (remoteFile)
+  if (remoteFile) {
     context.ids.releaseId({ parentId: await folder.ensureId(), name: file.name, type: 'file' });
+  }
 
   // Android zeroes the GPS tags of this read, and that copy must not replace an original.
   if (

@@ -51,6 +51,6 @@ function isUnchanged(
 ): boolean {
   if (row.isRedacted && hasMediaLocation) return false;
   if (file.modifiedAt !== row.localModified || (file.size ?? row.size) !== row.size) return false;
-  // A file with incomplete metadata is hashed once a run. Once an execution would never finish.
+  // Hashing a file with incomplete metadata in every execution could keep a run from finishing.
   return (file.modifiedAt !== null && file.size !== null) || row.runId === runId;
 }

@@ -40,7 +40,7 @@ export async function planUploads(
     } catch (error) {
       const fileError = failures.toFileError(error);
       return countSubtree(directory, (file) =>
-        failures.record(source, file.relativePath, fileError),
+        failures.recordFailure(source, file.relativePath, fileError),
       );
     }
 

@@ -56,8 +56,9 @@ export async function scanSource(
   const tooLargeError = new FileError('tooManyFiles', `More than ${MAX_FILES_PER_SOURCE} files`);
   const errors = isTooLarge ? [{ relativePath: '', error: tooLargeError }] : scan.errors;
   context.progress.addFiles(source.id, errors.length + (isTooLarge ? 0 : scan.fileCount));
-  for (const { relativePath, error } of errors)
-    context.failures.recordScanError(source, relativePath, error);
+  for (const { relativePath, error } of errors) {
+    context.failures.reportFailure(source, relativePath, error);
+  }
   return isTooLarge ? null : root;
 }
 

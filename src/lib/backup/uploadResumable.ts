@@ -35,8 +35,9 @@ export async function uploadResumable(
       const isExpired = isApiError(error, 'sessionExpired');
       const isOutdated = error instanceof FileError && error.reason !== 'unreadable';
       // A 403 for the quota also ends the session, which could repeat it after space is freed.
-      if (isExpired || isOutdated || isApiError(error, 'driveFull'))
+      if (isExpired || isOutdated || isApiError(error, 'driveFull')) {
         source.sessions.remove(file.relativePath);
+      }
       if (!isExpired || restartCount === MAX_SESSION_RESTARTS) throw error;
       const message = `Upload session rejected; restarting from 0: ${source.displayName}/${file.relativePath}`;
       context.storage.log.write('warn', message, context.runId);
@@ -105,8 +106,9 @@ async function sendChunks(
     const isLastChunk = offset + length === session.totalBytes;
     if (isLastChunk) await localFile.assertDigestUnchanged(session.md5);
     const chunk = await localFile.read(offset, length);
-    if (chunk.length !== length)
+    if (chunk.length !== length) {
       throw new FileError('changed', `File ends before byte ${offset + length}`);
+    }
 
     state = await drive.uploadChunk(session, offset, chunk);
     progress.addSentBytes((state.isComplete ? session.totalBytes : state.bytesConfirmed) - offset);

@@ -62,7 +62,7 @@ export class DriveConnection {
         if (!isTransientError(error)) throw error;
         // A connection error usually precedes the network event, and a lost network is a wait.
         await this.assertRequestAllowed();
-        this.slowDown(error);
+        this.recordTransientError(error);
         const delayMs = RETRY_DELAYS_MS[retryCount];
         if (delayMs === undefined) throw error;
         await sleep(this.services.clock, delayMs, this.control.stopSignal);
@@ -114,7 +114,7 @@ export class DriveConnection {
     await this.limitWrites(sleep, this.services.clock, WRITE_INTERVAL_MS, this.control.stopSignal);
   }
 
-  private slowDown(error: unknown): void {
+  private recordTransientError(error: unknown): void {
     if (isApiError(error, 'rateLimit')) this.link.isRateLimited = true;
     if (isApiError(error, 'timeout', 'connection')) {
       this.link.hasTimedOut = true;

@@ -43,8 +43,9 @@ export class AttentionNotification {
       durationMs === null ||
       schedule.get().isOverdueNotified ||
       this.services.visibility.isOpen()
-    )
+    ) {
       return;
+    }
     schedule.update({ isOverdueNotified: true });
     log.write('warn', 'Backup is overdue');
     this.show({

@@ -66,7 +66,7 @@ export class Execution {
   }
 
   /** Starts, stops or aborts the work as `getDirective` says. */
-  direct(run: ActiveRun, isNetworkAllowed: boolean): void {
+  applyDirective(run: ActiveRun, isNetworkAllowed: boolean): void {
     // The distance counts in both directions, so a clock set backwards cannot extend the deadline.
     const elapsedMs = Math.abs(this.context.services.clock.now() - this.startedAt);
     const { work, shouldEnd, isPastDeadline } = getDirective(
@@ -99,8 +99,9 @@ export class Execution {
     }
 
     if (this.kind === null || recorder.getActiveRun()?.id !== this.runId) return;
-    if (isPastDeadline)
+    if (isPastDeadline) {
       storage.log.write('info', `Execution reached its ${this.kind} deadline`, this.runId);
+    }
     recorder.dispatch({
       type: 'executionEnded',
       isStalled: isPastDeadline && !this.passes.hasAdvanced,

@@ -77,10 +77,12 @@ export class ProgressNotification {
     this.isUpdating = true;
     await this.calls.enqueue(async () => {
       const content = this.getContent();
-      if (content && this.owner === 'service')
+      if (content && this.owner === 'service') {
         await this.services.foregroundService.update(content);
-      if (content && this.owner === 'notifier')
+      }
+      if (content && this.owner === 'notifier') {
         await this.services.notifier.showProgress(content, EXPIRY_MS);
+      }
     });
     this.isUpdating = false;
   }

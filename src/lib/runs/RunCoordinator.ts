@@ -1,7 +1,7 @@
 import {
   type DeviceState,
   getNetworkWaitReason,
-  withoutOverrides,
+  createConditionRun,
 } from '@/lib/schedule/conditions';
 import type { Services } from '@/lib/services/Services';
 import type { EndReason } from '@/lib/storage/runSchemas';
@@ -93,11 +93,12 @@ export class RunCoordinator {
     if (!this.canRun() || this.recorder.getActiveRun()) return 'notPossible';
     const waitReason = getNetworkWaitReason(
       this.storage.settings.get(),
-      withoutOverrides('manual'),
+      createConditionRun('manual'),
       device.network,
     );
-    if (!override && (waitReason === 'cellular' || waitReason === 'metered'))
+    if (!override && (waitReason === 'cellular' || waitReason === 'metered')) {
       return 'needsMobileData';
+    }
 
     this.recorder.startRun('manual');
     if (override) this.recorder.dispatch({ type: 'overridden', override });
@@ -167,7 +168,10 @@ export class RunCoordinator {
     if (this.execution?.runId !== run?.id) this.execution?.end();
     if (!run) return;
     if (!this.canRun()) return this.endRun('cancelled');
-    this.execution?.direct(run, getNetworkWaitReason(settings, run, device.network) === null);
+    this.execution?.applyDirective(
+      run,
+      getNetworkWaitReason(settings, run, device.network) === null,
+    );
 
     const endReason = getEndReason(
       this.recorder.getActiveRun() ?? run,

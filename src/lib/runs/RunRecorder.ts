@@ -60,8 +60,9 @@ export class RunRecorder {
         : 'Conditions are met; resuming';
       this.storage.log.write('info', message, run.id);
     }
-    if (event.type === 'overridden')
+    if (event.type === 'overridden') {
       this.storage.log.write('info', `Override: ${event.override}`, run.id);
+    }
   }
 
   /** Does nothing without an active run. */

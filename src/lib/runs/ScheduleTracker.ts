@@ -1,4 +1,4 @@
-import { type DeviceState, getWaitReason, withoutOverrides } from '@/lib/schedule/conditions';
+import { type DeviceState, getWaitReason, createConditionRun } from '@/lib/schedule/conditions';
 import { getRecurrence } from '@/lib/schedule/occurrences';
 import { isOccurrenceDue, shouldStartRun, syncScheduleState } from '@/lib/schedule/scheduleRules';
 import type { Services } from '@/lib/services/Services';
@@ -45,9 +45,10 @@ export class ScheduleTracker {
     }
     if (account.get().state !== 'signedIn') return;
     const areConditionsMet =
-      getWaitReason(settings.get(), withoutOverrides('scheduled'), device) === null;
-    if (shouldStartRun(schedule.get(), areConditionsMet, now, wallNow))
+      getWaitReason(settings.get(), createConditionRun('scheduled'), device) === null;
+    if (shouldStartRun(schedule.get(), areConditionsMet, now, wallNow)) {
       this.recorder.startRun('scheduled');
+    }
   }
 
   /** Never rejects. A failed registration is logged and repeated by the next call. */

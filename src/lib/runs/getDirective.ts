@@ -30,8 +30,9 @@ export function getDirective(
   const shouldEnd =
     isPastDeadline || run.waitReason === 'unplugged' || (isWaiting && kind === 'background');
 
-  if (!isNetworkAllowed || elapsedMs >= abortAfterMs)
+  if (!isNetworkAllowed || elapsedMs >= abortAfterMs) {
     return { work: 'abort', shouldEnd, isPastDeadline };
+  }
   const mustStop = isPastDeadline || isWaiting || run.isCancelRequested;
   return { work: mustStop ? 'stop' : 'run', shouldEnd, isPastDeadline };
 }

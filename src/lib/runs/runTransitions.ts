@@ -152,7 +152,8 @@ export function getSourceResult(run: FinishedRun, sourceId: string): Partial<Bac
   if (run.unavailableSourceIds.includes(sourceId)) return { lastRunStatus: 'failed' };
   const counts = run.countsBySourceId[sourceId];
   if (!counts) return run.status === 'failed' ? { lastRunStatus: 'failed' } : {};
-  if (counts.filesUploaded + counts.filesSkipped === counts.filesTotal)
+  if (counts.filesUploaded + counts.filesSkipped === counts.filesTotal) {
     return { lastRunStatus: 'ok', lastCounts: counts };
+  }
   return { lastRunStatus: run.status === 'failed' ? 'failed' : 'partial', lastCounts: counts };
 }

@@ -13,8 +13,8 @@ export type ConditionRun = Pick<
   'trigger' | 'mobileDataAllowedAt' | 'isChargerOverridden'
 >;
 
-/** Stands for a run of that trigger that does not exist yet. */
-export function withoutOverrides(trigger: ActiveRun['trigger']): ConditionRun {
+/** A run of `trigger` without overrides, for evaluating the conditions before the run exists. */
+export function createConditionRun(trigger: ActiveRun['trigger']): ConditionRun {
   return { trigger, mobileDataAllowedAt: null, isChargerOverridden: false };
 }
 
@@ -36,8 +36,9 @@ export function getNetworkWaitReason(
   network: NetworkState,
 ): WaitReason | null {
   if (!network.hasInternet) return 'offline';
-  if (!settings.wifiOnly || run.mobileDataAllowedAt !== null || isUnmeteredWifi(network))
+  if (!settings.wifiOnly || run.mobileDataAllowedAt !== null || isUnmeteredWifi(network)) {
     return null;
+  }
   return network.transport === 'cellular' ? 'cellular' : 'metered';
 }
 

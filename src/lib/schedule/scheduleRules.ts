@@ -62,8 +62,9 @@ export function shouldStartRun(
 
 /** The changes to the schedule state when `run` ends. */
 export function applyRunEnd({ trigger, endReason, endedAt }: FinishedRun): Partial<ScheduleState> {
-  if (endReason === 'processedAll')
+  if (endReason === 'processedAll') {
     return { pending: null, lastFullRunAt: endedAt, isOverdueNotified: false };
+  }
   if (trigger === 'manual') return {};
   const isRepeated =
     endReason === 'waitTimeout' ||

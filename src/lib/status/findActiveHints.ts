@@ -20,8 +20,9 @@ export async function openHintSetting(permissions: Permissions, hint: Hint): Pro
         ? permissions.requestNotificationPermission()
         : permissions.openSettings('notifications');
     case 'mediaLocation':
-      if ((await permissions.requestMediaLocation()) === 'blocked')
+      if ((await permissions.requestMediaLocation()) === 'blocked') {
         await permissions.openSettings('appInfo');
+      }
       return;
     case 'batteryOptimization':
       return permissions.openSettings('batteryOptimization');

@@ -1,4 +1,4 @@
-import { type DeviceState, getWaitReason, withoutOverrides } from '@/lib/schedule/conditions';
+import { type DeviceState, getWaitReason, createConditionRun } from '@/lib/schedule/conditions';
 import { getOverdueDurationMs } from '@/lib/schedule/scheduleRules';
 import type { Account, BackupSource, Settings } from '@/lib/storage/configSchemas';
 import type { FinishedRun, Runs, ScheduleState, WaitReason } from '@/lib/storage/runSchemas';
@@ -59,12 +59,13 @@ export function getHomeStatus(state: HomeState, time: TimeFormatter): Status {
     };
   }
   if (lastRun?.endReason === 'driveFull') return getEndStatus(lastRun);
-  if (overdueMs !== null)
+  if (overdueMs !== null) {
     return {
       kind: 'overdue',
       headline: describeOverdue(overdueMs),
       ...getOverdueCause(waitReason, lastRun),
     };
+  }
   if (waitReason) return getWaitStatus(waitReason);
   return pauseStatus ?? getIdleStatus(enabledSources, lastRun, time);
 }
@@ -78,7 +79,7 @@ function getCurrentWaitReason({
 }: HomeState): WaitReason | null {
   if (activeRun) return activeRun.waitReason;
   return schedule.pending && device
-    ? getWaitReason(settings, withoutOverrides('scheduled'), device)
+    ? getWaitReason(settings, createConditionRun('scheduled'), device)
     : null;
 }
 
@@ -86,11 +87,12 @@ function getOverdueCause(
   waitReason: WaitReason | null,
   lastRun: FinishedRun | null,
 ): Pick<Status, 'detail' | 'action'> {
-  if (waitReason)
+  if (waitReason) {
     return {
       detail: OVERDUE_CAUSE_BY_WAIT_REASON[waitReason],
       action: ACTION_BY_WAIT_REASON[waitReason],
     };
+  }
   if (lastRun && lastRun.endReason !== 'processedAll') {
     return {
       detail: `The last try ended with “${describeRunEnd(lastRun).headline}”.`,
@@ -114,8 +116,9 @@ function getIdleStatus(
   if (lastRun && !hasProcessedAll && !hasSignedInSince) return getEndStatus(lastRun);
 
   const unavailableCount = enabledSources.filter((source) => !source.isAvailable).length;
-  if (unavailableCount > 0)
+  if (unavailableCount > 0) {
     return { kind: 'unavailable', ...describeUnavailable(unavailableCount), action: 'addFolder' };
+  }
 
   const isCovered = (source: BackupSource): boolean =>
     source.lastRunStatus === 'ok' && lastRun?.countsBySourceId[source.id] !== undefined;

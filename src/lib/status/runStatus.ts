@@ -74,8 +74,9 @@ export function getWaitStatus(waitReason: WaitReason): Status {
 
 export function getEndStatus(run: FinishedRun): Status {
   const description = describeRunEnd(run);
-  if (run.endReason === 'driveFull')
+  if (run.endReason === 'driveFull') {
     return { kind: 'driveFull', ...description, action: 'manageStorage' };
+  }
   if (run.endReason === 'signInRequired') return SIGN_IN_STATUS;
   const kind = run.endReason === 'waitTimeout' ? 'paused' : run.status;
   return { kind, ...description, action: 'seeDetails' };

@@ -23,7 +23,8 @@ export class SourceList extends StoredRecord<{ sources: BackupSource[] }> {
   }
 
   setAvailable(sourceId: string, isAvailable: boolean): void {
-    if (this.find(sourceId)?.isAvailable === !isAvailable)
+    if (this.find(sourceId)?.isAvailable === !isAvailable) {
       this.updateSource(sourceId, { isAvailable });
+    }
   }
 }

@@ -48,8 +48,9 @@ export function describeWork(run: ActiveRun, progress: Progress | null): string 
   if (run.isCancelRequested) return 'Stopping…';
   if (!progress) return 'Starting…';
   if (progress.phase === 'finishing') return 'Finishing…';
-  if (!progress.totals)
+  if (!progress.totals) {
     return `${PHASE_LABELS[progress.phase]} · ${formatCount(progress.filesScanned, 'file')}`;
+  }
   const { done, total } = getFileProgress(progress.totals, progress.filesUnchanged);
   return `${formatNumber(done)} of ${formatCount(total, 'file')} · ${describeBytes(progress.totals)}`;
 }

@@ -55,8 +55,9 @@ export function describeCounts({
   filesSkipped,
   filesFailed,
 }: FinishedRun): string {
-  if (endReason !== 'processedAll')
+  if (endReason !== 'processedAll') {
     return `Didn’t finish · ${formatNumber(filesUploaded)} uploaded`;
+  }
   const counts = [
     `${formatNumber(filesUploaded)} uploaded`,
     `${formatNumber(filesSkipped)} skipped`,
@@ -144,10 +145,12 @@ function describeFullRun({
         };
   }
   if (unavailableSourceIds.length > 0) return describeUnavailable(unavailableSourceIds.length);
-  if (filesTotal === 0)
+  if (filesTotal === 0) {
     return { headline: 'Nothing to upload', detail: 'Your folders have no files yet.' };
-  if (filesUploaded === 0)
+  }
+  if (filesUploaded === 0) {
     return { headline: 'Nothing to upload', detail: 'No file is new or changed.' };
+  }
   return { headline: 'Backed up', detail: 'Every upload was checked against its original.' };
 }
 

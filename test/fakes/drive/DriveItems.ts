@@ -87,8 +87,9 @@ export class DriveItems {
       if (id && !this.generatedIds.has(id)) throw new HttpError(400, 'fileIdNotUsable');
       if (parentId !== 'root') this.requireItem(parentId);
     }
-    if (size > 0 && this.usedBytes + size > this.quotaBytes)
+    if (size > 0 && this.usedBytes + size > this.quotaBytes) {
       throw new HttpError(403, 'storageQuotaExceeded');
+    }
   }
 
   /** A write into a trashed folder succeeds, as it does in Drive. */
@@ -110,8 +111,9 @@ export class DriveItems {
     const revision = revisions.find(({ id }) => id === revisionId);
     if (!revision) throw new HttpError(404, 'notFound');
     const pinnedCount = revisions.filter((other) => other !== revision && other.keepForever).length;
-    if (pinnedCount >= MAX_PINNED_REVISIONS)
+    if (pinnedCount >= MAX_PINNED_REVISIONS) {
       throw new HttpError(403, 'pinnedRevisionLimitExceeded');
+    }
     revision.keepForever = true;
     return revision;
   }

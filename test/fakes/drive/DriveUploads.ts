@@ -61,8 +61,9 @@ export class DriveUploads {
       MULTIPART_PREFIX.exec(decodeText(body.subarray(0, MAX_METADATA_BYTES))) ?? [];
     const suffix = `\r\n--${boundary}--\r\n`;
     const isRelated = headers['content-type'] === `multipart/related; boundary=${boundary}`;
-    if (!prefix || !isRelated || decodeText(body.subarray(-suffix.length)) !== suffix)
+    if (!prefix || !isRelated || decodeText(body.subarray(-suffix.length)) !== suffix) {
       throw new HttpError(400, 'badContent');
+    }
 
     const content = body.subarray(new TextEncoder().encode(prefix).length, -suffix.length);
     const hash = this.hasher.createMd5();
@@ -170,8 +171,9 @@ export class DriveUploads {
 
   private requireSession({ url }: FakeRequest): Session {
     const session = this.sessions.get(url.searchParams.get('upload_id') ?? '');
-    if (!session || this.clock.now() - session.createdAt > SESSION_LIFETIME_MS)
+    if (!session || this.clock.now() - session.createdAt > SESSION_LIFETIME_MS) {
       throw new HttpError(404);
+    }
     return session;
   }
 }

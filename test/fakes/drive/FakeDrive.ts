@@ -132,8 +132,9 @@ export class FakeDrive {
 
   /** The connection ended after `deliveredBytes` of the body. Only a chunk leaves a trace. */
   handleBrokenRequest(request: FakeRequest, deliveredBytes: number): void {
-    if (request.kind === 'chunk')
+    if (request.kind === 'chunk') {
       this.respond(request, Math.min(deliveredBytes, request.body.length - 1));
+    }
   }
 
   private respond(request: FakeRequest, deliveredBytes?: number): FakeResponse {
@@ -186,8 +187,9 @@ export class FakeDrive {
     if (this.maxWritesPerSecond === Infinity) return;
     const now = this.clock.now();
     this.recentWriteTimes = this.recentWriteTimes.filter((at) => Math.abs(now - at) < 1000);
-    if (this.recentWriteTimes.length >= this.maxWritesPerSecond)
+    if (this.recentWriteTimes.length >= this.maxWritesPerSecond) {
       throw new HttpError(403, 'userRateLimitExceeded');
+    }
     this.recentWriteTimes.push(now);
   }
 

@@ -71,8 +71,9 @@ export class FakeOAuth {
     if (
       grant?.codeVerifier !== form.get('code_verifier') ||
       form.get('redirect_uri') !== REDIRECT_URI
-    )
+    ) {
       return invalidGrant;
+    }
     const refreshToken = `1//fake-${++this.tokenCount}`;
     this.emailsByRefreshToken.set(refreshToken, grant.email);
     return this.createTokenResponse(grant.email, {
@@ -83,8 +84,9 @@ export class FakeOAuth {
 
   handleRevokeRequest({ body }: FakeRequest): FakeResponse {
     const token = new URLSearchParams(decodeText(body)).get('token') ?? '';
-    if (!this.emailsByRefreshToken.has(token))
+    if (!this.emailsByRefreshToken.has(token)) {
       return createJsonResponse({ error: 'invalid_token' }, 400);
+    }
     this.revokeAccess();
     return createJsonResponse({});
   }

@@ -40,8 +40,9 @@ export class HttpError extends Error {
 
   toResponse(): FakeResponse {
     const { status, reason } = this;
-    if (!reason)
+    if (!reason) {
       return { status, headers: {}, body: `<html><title>Error ${status}</title></html>` };
+    }
     return createJsonResponse(
       { error: { code: status, message: reason, errors: [{ reason }] } },
       status,

@@ -125,8 +125,9 @@ test('keeps the id of a create that Drive commits after a wait has ended', async
   phone.drive.addFault({ kinds: ['multipart'], count: 1, effect: { type: 'hang' } });
   const uploads = [];
   phone.network.onTransferStart = (request) => {
-    if (request.kind === 'multipart' && uploads.push(request) === 2)
+    if (request.kind === 'multipart' && uploads.push(request) === 2) {
       phone.drive.handleRequest(uploads[0]);
+    }
   };
   await startRun(phone);
   await phone.clock.advance(1000);

@@ -230,8 +230,9 @@ describe('a background execution', () => {
 
   test('finishes a run of files without a modified time over several executions', async () => {
     const phone = await setUpDueOccurrence(createFileSizes(100, 10));
-    for (const path of phone.fileSystem.files.keys())
+    for (const path of phone.fileSystem.files.keys()) {
       phone.fileSystem.updateFile(path, { modifiedAt: null });
+    }
     phone.fileSystem.onRead = () => new Promise((resolve) => phone.clock.setTimer(30_000, resolve));
 
     for (let count = 0; count < 3; count++) await runBackgroundTask(phone);

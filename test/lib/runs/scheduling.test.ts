@@ -373,8 +373,9 @@ describe('the background task', () => {
     phone.drive.requests = [];
     const accesses = [];
     phone.stores.onAccess = (operation, instanceId) => {
-      if (operation !== 'get' || instanceId.startsWith('index'))
+      if (operation !== 'get' || instanceId.startsWith('index')) {
         accesses.push(`${operation} ${instanceId}`);
+      }
     };
 
     await runBackgroundTask(phone);

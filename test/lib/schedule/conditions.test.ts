@@ -1,9 +1,9 @@
-import { getWaitReason, withoutOverrides } from '@/lib/schedule/conditions';
+import { getWaitReason, createConditionRun } from '@/lib/schedule/conditions';
 
 import { NETWORKS } from '../../fakes/FakeNetwork';
 
 const STRICT = { wifiOnly: true, chargingOnly: true };
-const SCHEDULED = withoutOverrides('scheduled');
+const SCHEDULED = createConditionRun('scheduled');
 
 test.each([
   ['wifi', null],
@@ -39,7 +39,7 @@ test('names the charger before the network', () => {
 
 test('ignores the charger for a manual run', () => {
   expect(
-    getWaitReason(STRICT, withoutOverrides('manual'), {
+    getWaitReason(STRICT, createConditionRun('manual'), {
       network: NETWORKS.wifi,
       isPluggedIn: false,
     }),
