@@ -25,8 +25,8 @@ export function createForegroundService(clock: Clock): ForegroundService {
   notifee.registerForegroundService(
     () =>
       new Promise((resolve) => {
-        // A task that starts after `start` has given up has no work.
-        if (!handleTaskStart) return resolve();
+        // A service that starts after `start` has timed out has no work and no other owner.
+        if (!handleTaskStart) return resolve(notifee.stopForegroundService());
         resolveTask = resolve;
         handleTaskStart();
       }),

@@ -145,6 +145,16 @@ describe('foreground service', () => {
     await expect(clock.resolve(service.start(PROGRESS))).rejects.toThrow('did not start');
   });
 
+  test('is stopped when its task starts after the timeout', async () => {
+    native.serviceStart = 'lost';
+    await expect(clock.resolve(service.start(PROGRESS))).rejects.toThrow('did not start');
+
+    native.isServiceRunning = true;
+    await native.serviceRunner();
+
+    expect(native.isServiceRunning).toBe(false);
+  });
+
   test('is not restarted by an update after the stop', async () => {
     await service.start(PROGRESS);
     await service.stop();
